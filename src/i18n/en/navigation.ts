@@ -1,0 +1,23 @@
+export const navigation = {
+  groups: {
+    activity: 'Activity',
+    plan: 'Plan',
+    wealth: 'Debt and savings',
+    manage: 'Review and manage',
+  },
+  Home: 'Home',
+  Transactions: 'Transactions',
+  Calendar: 'Calendar',
+  Budgets: 'Budgets',
+  Subscriptions: 'Subscriptions',
+  Recurring: 'Recurring',
+  Loans: 'Loans',
+  EmergencyFund: 'Emergency Fund',
+  Goals: 'Goals',
+  NetWorth: 'Net Worth',
+  Health: 'Health',
+  Reports: 'Reports',
+  Categories: 'Categories',
+  Data: 'Data',
+  Settings: 'Settings',
+};

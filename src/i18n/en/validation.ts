@@ -1,0 +1,17 @@
+export const validation = {
+  amountRequired: 'Enter an amount.',
+  amountInvalid: 'Use digits and one decimal mark, with no thousands separators.',
+  amountDecimals: 'Use at most {{decimalCount}} decimals.',
+  amountNoDecimals: 'This currency has no decimals.',
+  amountNotPositive: 'Enter an amount above zero.',
+  amountTooLarge: 'The largest amount is {{maxAmountText}}.',
+  nameRequired: 'Enter a name.',
+  nameTooLong: 'Use at most {{maxNameLength}} characters.',
+  shortNameTooLong: 'Use at most {{maxShortNameLength}} characters.',
+  noteTooLong: 'Keep the note to {{maxNoteLength}} characters.',
+  dateInvalid: 'That date does not exist.',
+  dateTooEarly: 'Choose a date from 1900 onwards.',
+  dateTooLate: 'Choose a date no more than one year ahead.',
+  tooManyReceipts: 'A transaction holds up to {{maxReceiptCount}} receipts.',
+  categoryRequired: 'Choose a category.',
+};
