@@ -1,0 +1,5 @@
+import type { BackupAdapters } from '../../backup/backupAdapters';
+
+export function createBackupAdapters(): BackupAdapters {
+  return {};
+}

@@ -1,0 +1,22 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import type { DocumentPicker, FileSharer, PdfRenderer } from '../fileExchange';
+
+export const expoDocumentPicker: DocumentPicker = {
+  async pickDocument() {
+    // Android providers label CSV and zip files inconsistently, so callers validate the content.
+    const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const asset = result.assets?.[0];
+    return asset ? { uri: asset.uri, name: asset.name } : null;
+  },
+};
+
+export const expoFileSharer: FileSharer = {
+  shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+};
+
+export const expoPdfRenderer: PdfRenderer = {
+  renderPdf: async (html, pageSize) => (await printToFileAsync({ html, ...pageSize })).uri,
+};

@@ -1,0 +1,5 @@
+import type { NotificationScheduler } from '../notificationScheduler';
+
+export function createExpoNotificationScheduler(): NotificationScheduler {
+  return {} as NotificationScheduler;
+}

@@ -1,0 +1,5 @@
+import type { ReceiptAdapters } from '../../receipts/receiptAdapters';
+
+export function createReceiptAdapters(): ReceiptAdapters {
+  return {};
+}

@@ -1,0 +1,7 @@
+export interface CrashReporter {
+  captureError(error: unknown): void;
+}
+
+export interface SecurityAdapters {
+  crashReporter: CrashReporter;
+}

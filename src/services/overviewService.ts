@@ -1,0 +1,29 @@
+import type { SqlExecutor } from '../database/database';
+import { ALL_DATES, getTotals, getTypeTotal } from '../database/totalsRepository';
+import { listTransactions } from '../database/transactionRepository';
+import { getMonth, getMonthRange, type LocalDate } from '../domain/dates';
+import { calculateNet, type StoredTransaction, type Totals } from '../domain/transaction';
+
+const RECENT_TRANSACTION_COUNT = 5;
+
+export interface Overview {
+  balance: number;
+  todayExpense: number;
+  monthTotals: Totals;
+  /** Empty only when there are no transactions at all. */
+  recentTransactions: StoredTransaction[];
+}
+
+/** Includes future-dated transactions. */
+export async function getBalance(executor: SqlExecutor): Promise<number> {
+  return calculateNet(await getTotals(executor, ALL_DATES));
+}
+
+export async function loadOverview(executor: SqlExecutor, today: LocalDate): Promise<Overview> {
+  return {
+    balance: await getBalance(executor),
+    todayExpense: await getTypeTotal(executor, 'expense', { startDate: today, endDate: today }),
+    monthTotals: await getTotals(executor, getMonthRange(getMonth(today))),
+    recentTransactions: await listTransactions(executor, {}, { limit: RECENT_TRANSACTION_COUNT }),
+  };
+}

@@ -1,0 +1,18 @@
+import type { LocalDate } from '../domain/dates';
+import { getBalance, loadOverview } from '../services/overviewService';
+import { baseApi, createQueryFn } from './baseApi';
+
+export const overviewApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getBalance: build.query({
+      queryFn: createQueryFn(({ database }) => getBalance(database)),
+      providesTags: ['Transaction'],
+    }),
+    getOverview: build.query({
+      queryFn: createQueryFn(({ database }, today: LocalDate) => loadOverview(database, today)),
+      providesTags: ['Transaction'],
+    }),
+  }),
+});
+
+export const { useGetBalanceQuery, useGetOverviewQuery } = overviewApi;
