@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+
+import type { TransactionType } from '../../domain/transaction';
+import { useTranslate } from '../../i18n/useTranslate';
+import { useAppTheme } from '../../theme/appTheme';
+import { useLedger } from '../hooks/useLedger';
+import type { IconName } from '../Icon';
+import { Sheet } from '../overlays/Sheet';
+import { SheetBody } from '../overlays/SheetBody';
+import { TileButton } from '../TileButton';
+
+export interface RecordSheetProps {
+  isVisible: boolean;
+  title?: string;
+  selectedId?: string;
+  excludedIds?: readonly string[];
+  onSelect: (id: string) => void;
+  /** Also called before `onSelect`. */
+  onClose: () => void;
+}
+
+export function CategorySheet(props: RecordSheetProps & { type: TransactionType }) {
+  const t = useTranslate();
+  const { tw } = useAppTheme();
+  const categories = useLedger().categories.filter(
+    ({ id, type }) => type === props.type && !props.excludedIds?.includes(id),
+  );
+  return (
+    <Sheet
+      isVisible={props.isVisible}
+      title={props.title ?? t('common.category')}
+      onClose={props.onClose}
+    >
+      <SheetBody>
+        <View style={tw`flex-row flex-wrap gap-y-2`}>
+          {categories.map(({ id, name, icon, color }) => (
+            <TileButton
+              key={id}
+              label={name}
+              icon={icon as IconName}
+              color={color}
+              isSelected={id === props.selectedId}
+              onPress={() => {
+                props.onClose();
+                props.onSelect(id);
+              }}
+            />
+          ))}
+        </View>
+      </SheetBody>
+    </Sheet>
+  );
+}
