@@ -1,0 +1,3 @@
+export function RestoreFromFileButton() {
+  return null;
+}

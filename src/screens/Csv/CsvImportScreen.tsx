@@ -1,0 +1,5 @@
+import type { RootScreenProps } from '../../navigation/routes';
+
+export function CsvImportScreen(_props: RootScreenProps<'CsvImport'>) {
+  return null;
+}

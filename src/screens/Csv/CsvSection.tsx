@@ -1,0 +1,3 @@
+export function CsvSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useStartCsvImport(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,2 @@
+export { EmergencyFundFormScreen } from './EmergencyFundFormScreen';
+export { EmergencyFundScreen } from './EmergencyFundScreen';

@@ -1,0 +1,5 @@
+import type { RootScreenProps } from '../../navigation/routes';
+
+export function GoalFormScreen(_props: RootScreenProps<'GoalForm'>) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HomeGoalsSection() {
+  return null;
+}

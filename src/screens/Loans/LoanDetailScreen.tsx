@@ -1,0 +1,5 @@
+import type { RootScreenProps } from '../../navigation/routes';
+
+export function LoanDetailScreen(_props: RootScreenProps<'LoanDetail'>) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LockOnboardingStep(_props: { onContinue: () => void }) {
+  return null;
+}

@@ -1,0 +1,4 @@
+export { LockGate } from './LockGate';
+export { LockOnboardingStep } from './LockOnboardingStep';
+export { LockSettingsSection } from './LockSettingsSection';
+export { PinSetupScreen } from './PinSetupScreen';

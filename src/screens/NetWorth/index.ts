@@ -1,0 +1,3 @@
+export { NetWorthCard } from './NetWorthCard';
+export { NetWorthScreen } from './NetWorthScreen';
+export { useMonthlySnapshot } from './useMonthlySnapshot';

@@ -1,0 +1,3 @@
+export { RecurringFormScreen } from './RecurringFormScreen';
+export { RecurringScreen } from './RecurringScreen';
+export { useRecurringProcessing } from './useRecurringProcessing';

@@ -1,0 +1,3 @@
+export function ReminderOnboardingStep(_props: { onContinue: () => void }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export { ReminderOnboardingStep } from './ReminderOnboardingStep';
+export { ReminderSettingsRow } from './ReminderSettingsRow';
+export { useReminderSync } from './useReminderSync';

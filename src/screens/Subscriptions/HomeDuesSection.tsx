@@ -1,0 +1,3 @@
+export function HomeDuesSection() {
+  return null;
+}

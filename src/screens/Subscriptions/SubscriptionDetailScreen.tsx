@@ -1,0 +1,5 @@
+import type { RootScreenProps } from '../../navigation/routes';
+
+export function SubscriptionDetailScreen(_props: RootScreenProps<'SubscriptionDetail'>) {
+  return null;
+}

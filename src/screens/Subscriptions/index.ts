@@ -1,0 +1,4 @@
+export { HomeDuesSection } from './HomeDuesSection';
+export { SubscriptionDetailScreen } from './SubscriptionDetailScreen';
+export { SubscriptionFormScreen } from './SubscriptionFormScreen';
+export { SubscriptionsScreen } from './SubscriptionsScreen';

@@ -1,0 +1,5 @@
+import type { RootScreenProps } from '../../navigation/routes';
+
+export function TransactionFormScreen(_props: RootScreenProps<'TransactionForm'>) {
+  return null;
+}

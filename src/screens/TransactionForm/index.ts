@@ -1,0 +1,2 @@
+export { TransactionFormScreen } from './TransactionFormScreen';
+export { useReceiptMaintenance } from './useReceiptMaintenance';

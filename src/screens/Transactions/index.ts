@@ -1,0 +1,2 @@
+export { TransactionSearchScreen } from './TransactionSearchScreen';
+export { TransactionsScreen } from './TransactionsScreen';

@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+
+import { createLedger, LedgerContext } from '../components/hooks/useLedger';
+import { OverlayHost } from '../components/overlays/OverlayHost';
+import type { ErrorDescriptor } from '../domain/appError';
+import { RootNavigator } from '../navigation/RootNavigator';
+import { RecoveryScreen } from '../screens/Recovery';
+import { useAppSelector, useServiceContext } from '../store/hooks';
+import { useGetLedgerMetadataQuery, useOpenDatabaseQuery } from '../store/ledgerApi';
+import { useTodayRefresh } from './useTodayRefresh';
+
+const CORRUPTION_ERROR: ErrorDescriptor = {
+  messageKey: 'errors.databaseCorrupt',
+  messageParameters: {},
+};
+
+/** Opens the database, then shows the app, or the recovery screen when the file is unusable. */
+export function DatabaseGate() {
+  const { languageTag } = useServiceContext().deviceInfo;
+  const isDatabaseCorrupt = useAppSelector((state) => state.session.isDatabaseCorrupt);
+  const openQuery = useOpenDatabaseQuery();
+  const { data: metadata, error: metadataError } = useGetLedgerMetadataQuery(undefined, {
+    skip: !openQuery.isSuccess,
+  });
+  const ledger = useMemo(
+    () => metadata && createLedger(metadata, languageTag),
+    [languageTag, metadata],
+  );
+  useTodayRefresh();
+
+  const error = isDatabaseCorrupt ? CORRUPTION_ERROR : (openQuery.error ?? metadataError);
+  if (error) {
+    return (
+      <OverlayHost>
+        <RecoveryScreen error={error} />
+      </OverlayHost>
+    );
+  }
+  if (!ledger) return null;
+  return (
+    <LedgerContext value={ledger}>
+      <OverlayHost>
+        <RootNavigator />
+      </OverlayHost>
+    </LedgerContext>
+  );
+}
