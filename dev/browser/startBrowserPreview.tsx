@@ -1,0 +1,20 @@
+import { registerRootComponent } from 'expo';
+import { lazy, Suspense } from 'react';
+
+import { App } from '../../src/App';
+import { seedDatabase } from '../sampleData/seedDatabase';
+import { createBrowserAdapters } from './createBrowserAdapters';
+import { previewOptions } from './previewOptions';
+
+const Preview = lazy(async () => {
+  const adapters = await createBrowserAdapters();
+  const { dataSet, currencyCode, sql } = previewOptions;
+  if (dataSet !== null) await seedDatabase(adapters, { dataSet, currencyCode, sql });
+  return { default: () => <App adapters={adapters} /> };
+});
+
+registerRootComponent(() => (
+  <Suspense>
+    <Preview />
+  </Suspense>
+));

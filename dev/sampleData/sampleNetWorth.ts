@@ -1,0 +1,3 @@
+import type { RecordContext } from '../../src/services/serviceContext';
+
+export async function addSampleNetWorth(_context: RecordContext): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { RecordContext } from '../../src/services/serviceContext';
+
+export async function addSampleSchedules(_context: RecordContext): Promise<void> {}

@@ -1,0 +1,3 @@
+export function createFakeBackupAdapters(_fileStorage) {
+  return {};
+}

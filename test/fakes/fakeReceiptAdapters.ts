@@ -1,0 +1,3 @@
+export function createFakeReceiptAdapters(_fileStorage) {
+  return {};
+}
