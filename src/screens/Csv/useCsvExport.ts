@@ -1,5 +1,13 @@
+import type { ReactNode } from 'react';
+
 import type { TransactionFilter } from '../../domain/transaction';
 
-export function useCsvExport(): (filter: TransactionFilter) => void {
-  return () => undefined;
+interface CsvExport {
+  exportCsv: (filter: TransactionFilter) => void;
+  /** Shows progress and the exported parts. The caller must render it. */
+  exportSheet: ReactNode;
+}
+
+export function useCsvExport(): CsvExport {
+  return { exportCsv: () => undefined, exportSheet: null };
 }
