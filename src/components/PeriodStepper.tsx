@@ -36,7 +36,7 @@ function Stepper({ title, previous, next, onTitlePress }: StepperProps) {
     <View style={tw`flex-row items-center justify-between -my-1`}>
       <IconButton icon="chevron-back" size={20} {...previous} />
       {onTitlePress ? (
-        <Touchable onPress={onTitlePress} style={tw`min-h-11 px-3 shrink justify-center`}>
+        <Touchable onPress={onTitlePress} style={tw`min-h-11 px-1 shrink justify-center`}>
           {titleText}
         </Touchable>
       ) : (
@@ -75,6 +75,8 @@ export function YearStepper({
 interface MonthStepperProps {
   month: Month;
   onChange: (month: Month) => void;
+  /** Abbreviates the month's name, to share a row with other controls. */
+  isCompact?: boolean;
 }
 
 function MonthGrid({ month, onChange }: MonthStepperProps) {
@@ -110,7 +112,7 @@ function MonthGrid({ month, onChange }: MonthStepperProps) {
 }
 
 /** Arrows step by one month; the title opens a grid of all months. */
-export function MonthStepper({ month, onChange }: MonthStepperProps) {
+export function MonthStepper({ month, onChange, isCompact }: MonthStepperProps) {
   const t = useTranslate();
   const { formatMonth } = useDates();
   const [isGridVisible, setIsGridVisible] = useState(false);
@@ -123,7 +125,7 @@ export function MonthStepper({ month, onChange }: MonthStepperProps) {
   return (
     <>
       <Stepper
-        title={formatMonth(month)}
+        title={formatMonth(month, isCompact ? 'shortWithYear' : 'long')}
         onTitlePress={() => setIsGridVisible(true)}
         previous={{
           label: t('common.previousMonth'),

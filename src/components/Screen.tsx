@@ -79,13 +79,19 @@ export function Screen({ navigationButton = 'menu', footer, fab, ...props }: Scr
   );
 }
 
+interface ScrollScreenProps extends ScreenProps {
+  /** A change, such as of the selected tab, remounts the content at the top. */
+  scrollKey?: string;
+}
+
 /** A `Screen` whose children scroll in one column with the standard gutter and gap. */
-export function ScrollScreen({ children, ...props }: ScreenProps) {
+export function ScrollScreen({ children, scrollKey, ...props }: ScrollScreenProps) {
   const { tw } = useAppTheme();
   const endPadding = useScrollEndPadding({ hasFab: props.fab !== undefined });
   return (
     <Screen {...props}>
       <KeyboardScrollView
+        key={scrollKey}
         contentContainerStyle={[
           tw`grow px-4 pt-1 gap-3`,
           { paddingBottom: props.footer ? GUTTER : endPadding },

@@ -2,14 +2,14 @@ import type { SqlExecutor } from '../database/database';
 import { ALL_DATES, getTotals, getTypeTotal } from '../database/totalsRepository';
 import { listTransactions } from '../database/transactionRepository';
 import { getMonth, getMonthRange, type LocalDate } from '../domain/dates';
-import { calculateNet, type StoredTransaction, type Totals } from '../domain/transaction';
+import { calculateNet, type StoredTransaction } from '../domain/transaction';
 
 const RECENT_TRANSACTION_COUNT = 5;
 
 export interface Overview {
   balance: number;
   todayExpense: number;
-  monthTotals: Totals;
+  monthExpense: number;
   /** Empty only when there are no transactions at all. */
   recentTransactions: StoredTransaction[];
 }
@@ -23,7 +23,7 @@ export async function loadOverview(executor: SqlExecutor, today: LocalDate): Pro
   return {
     balance: await getBalance(executor),
     todayExpense: await getTypeTotal(executor, 'expense', { startDate: today, endDate: today }),
-    monthTotals: await getTotals(executor, getMonthRange(getMonth(today))),
+    monthExpense: await getTypeTotal(executor, 'expense', getMonthRange(getMonth(today))),
     recentTransactions: await listTransactions(executor, {}, { limit: RECENT_TRANSACTION_COUNT }),
   };
 }

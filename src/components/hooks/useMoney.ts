@@ -7,7 +7,7 @@ import { useLedger } from './useLedger';
 
 const MASK = '••••';
 
-function maskFormatter(formatter: MoneyFormatter): MoneyFormatter {
+export function maskFormatter(formatter: MoneyFormatter): MoneyFormatter {
   const parts = { ...formatter.formatParts(0), integer: MASK, fraction: '' };
   return { ...formatter, formatParts: () => parts, format: () => joinMoneyParts(parts) };
 }

@@ -1,1 +1,27 @@
-export const analytics = {};
+export const analytics = {
+  dailyAverage: 'Daily average',
+  changeOnSpan: '{{change}} on this point in {{month}}',
+  changeOnMonth: '{{change}} on {{month}}',
+  expense: {
+    tab: 'Spending',
+    totalSoFar: 'Spent so far',
+    total: 'Spent in {{month}}',
+    trend: 'Spending over six months',
+    categories: 'Where it went',
+    paymentMethods: 'How you paid',
+    emptyTitle: 'No spending in {{month}}',
+    emptyMessage: 'Add an expense and this page shows where your money goes.',
+    add: 'Add an expense',
+  },
+  income: {
+    tab: 'Income',
+    totalSoFar: 'Received so far',
+    total: 'Received in {{month}}',
+    trend: 'Income over six months',
+    categories: 'Where it came from',
+    paymentMethods: 'How you were paid',
+    emptyTitle: 'No income in {{month}}',
+    emptyMessage: 'Add your pay or other income to see where it comes from.',
+    add: 'Add income',
+  },
+};

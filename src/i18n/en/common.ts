@@ -77,6 +77,9 @@ export const common = {
     slate: 'Slate',
     gold: 'Gold',
   },
+  change: { up: '↑ {{percent, number}}%', down: '↓ {{percent, number}}%', none: 'No change' },
+  shareOf: { expense: '{{share}} of spending', income: '{{share}} of income' },
+  showAllCategories: 'Show all {{count}} categories',
   due: {
     today: 'Due today',
     tomorrow: 'Due tomorrow',

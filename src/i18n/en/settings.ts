@@ -1,1 +1,33 @@
-export const settings = {};
+export const settings = {
+  general: 'General',
+  appearance: 'Appearance',
+  yourData: 'Your data',
+  version: 'Pennyfern {{version}}',
+  hideAmounts: 'Hide amounts',
+  hideAmountsDescription: 'Mask figures on every screen',
+  themeModes: { system: 'System', light: 'Light', dark: 'Dark' },
+  accent: {
+    title: 'Accent colour',
+    custom: 'Custom colour',
+    customChip: 'Custom',
+    hexCode: 'Hex code',
+    hint: 'Pennyfern adjusts the shade where text needs more contrast.',
+    invalid: 'Enter a colour code such as #2F80ED.',
+    apply: 'Use this colour',
+  },
+  currency: {
+    title: 'Currency',
+    search: 'Search currencies',
+    noResultsTitle: 'No currency found',
+    noResultsMessage: 'Try its name or three-letter code, such as “euro” or “EUR”.',
+    confirmTitle: 'Change currency to {{code}}?',
+    confirmMessage: 'Nothing is converted. Every amount keeps its number and gets the new symbol.',
+    confirm: 'Change',
+    before: 'Now',
+    after: 'After the change',
+    decimalsKept: 'Your decimals are kept, so that no amount is rounded.',
+    changed: 'Currency changed to {{code}}',
+    tooLarge:
+      'One of your amounts is over {{limit, number}}, the most Pennyfern can hold in {{code}}.',
+  },
+};

@@ -1,1 +1,3 @@
+export { AppearanceCard } from './components/AppearanceCard';
+export { CurrencyList } from './components/CurrencyList';
 export { SettingsScreen } from './SettingsScreen';
