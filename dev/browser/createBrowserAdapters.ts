@@ -1,7 +1,9 @@
 import type { Adapters } from '../../src/adapters/adapters';
 import { systemClock, type Clock } from '../../src/adapters/clock';
+import type { DeviceInfo } from '../../src/adapters/deviceInfo';
 import { expoCrypto } from '../../src/adapters/expo/expoCrypto';
 import { readDeviceInfo } from '../../src/adapters/expo/expoDeviceInfo';
+import { CURRENCIES } from '../../src/domain/currencies';
 import { browserAppLifecycle } from './browserAppLifecycle';
 import { createBrowserBackupAdapters } from './browserBackupAdapters';
 import { createBrowserDatabaseFile } from './browserDatabaseFile';
@@ -20,6 +22,13 @@ function createClock(): Clock {
   return { getNow: () => new Date(Date.now() + offsetMs) };
 }
 
+/** A browser reports no currency. Most codes begin with their region's; the euro is the exception. */
+function readBrowserDeviceInfo(): DeviceInfo {
+  const deviceInfo = readDeviceInfo();
+  const regionCurrency = CURRENCIES.find(({ code }) => code.slice(0, 2) === deviceInfo.regionCode);
+  return { ...deviceInfo, currencyCode: regionCurrency?.code ?? 'EUR' };
+}
+
 export async function createBrowserAdapters(): Promise<Adapters> {
   const fileStorage = await createBrowserFileStorage();
   return {
@@ -32,7 +41,7 @@ export async function createBrowserAdapters(): Promise<Adapters> {
     crypto: expoCrypto,
     databaseFile: createBrowserDatabaseFile(fileStorage),
     DatePicker: BrowserDatePicker,
-    deviceInfo: readDeviceInfo(),
+    deviceInfo: readBrowserDeviceInfo(),
     fileStorage,
     notificationScheduler: browserNotificationScheduler,
     preferenceStorage: await createPreferenceStorage(),

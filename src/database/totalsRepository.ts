@@ -91,14 +91,28 @@ export async function findFirstTransactionDate(executor: SqlExecutor): Promise<L
   return row?.date ?? null;
 }
 
+/** All income less all expenses, future-dated transactions included. */
+export async function getBalance(executor: SqlExecutor): Promise<number> {
+  const row = await executor.selectOne<{ balance: number }>(
+    `SELECT (SELECT coalesce(sum(amount), 0) FROM transactions WHERE type = 'income')
+       - (SELECT coalesce(sum(amount), 0) FROM transactions WHERE type = 'expense') AS balance`,
+  );
+  return row?.balance ?? 0;
+}
+
+/** Whether the total of `type` is at most `Number.MAX_SAFE_INTEGER`. */
 export async function isTypeTotalSafe(
   executor: SqlExecutor,
   type: TransactionType,
 ): Promise<boolean> {
+  // The largest amount times the row count bounds the total, so the sum rarely has to be computed.
   const row = await executor.selectOne<{ isSafe: number }>(
-    `SELECT coalesce(sum(amount), 0) <= ${Number.MAX_SAFE_INTEGER} AS isSafe
-     FROM transactions WHERE type = ?`,
-    [type],
+    `SELECT CASE
+       WHEN (SELECT coalesce(max(amount), 0) FROM transactions WHERE type = ?)
+         * (SELECT count(*) FROM transactions) <= ${Number.MAX_SAFE_INTEGER} THEN TRUE
+       ELSE (SELECT sum(amount) FROM transactions WHERE type = ?) <= ${Number.MAX_SAFE_INTEGER}
+     END AS isSafe`,
+    [type, type],
   );
   return row?.isSafe === 1;
 }

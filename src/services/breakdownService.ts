@@ -46,7 +46,9 @@ export async function loadBreakdown(
 ): Promise<Breakdown> {
   const { currentRange, previousRange, isRunning } = getComparisonRanges(period, today);
   const categories = await listCategoryTotals(executor, type, period);
-  const previousCategories = await listCategoryTotals(executor, type, previousRange);
+  // A period that has not started has nothing to compare.
+  const previousCategories =
+    period.startDate > today ? [] : await listCategoryTotals(executor, type, previousRange);
   const total = sumGroups(categories);
   const previousTotal = sumGroups(previousCategories);
   const comparableTotal = isRunning ? await getTypeTotal(executor, type, currentRange) : total;

@@ -1,8 +1,8 @@
 import type { SqlExecutor } from '../database/database';
-import { ALL_DATES, getTotals, getTypeTotal } from '../database/totalsRepository';
+import { getBalance, getTypeTotal } from '../database/totalsRepository';
 import { listTransactions } from '../database/transactionRepository';
 import { getMonth, getMonthRange, type LocalDate } from '../domain/dates';
-import { calculateNet, type StoredTransaction } from '../domain/transaction';
+import type { StoredTransaction } from '../domain/transaction';
 
 const RECENT_TRANSACTION_COUNT = 5;
 
@@ -12,11 +12,6 @@ export interface Overview {
   monthExpense: number;
   /** Empty only when there are no transactions at all. */
   recentTransactions: StoredTransaction[];
-}
-
-/** Includes future-dated transactions. */
-export async function getBalance(executor: SqlExecutor): Promise<number> {
-  return calculateNet(await getTotals(executor, ALL_DATES));
 }
 
 export async function loadOverview(executor: SqlExecutor, today: LocalDate): Promise<Overview> {

@@ -1,5 +1,6 @@
+import { getBalance } from '../database/totalsRepository';
 import type { LocalDate } from '../domain/dates';
-import { getBalance, loadOverview } from '../services/overviewService';
+import { loadOverview } from '../services/overviewService';
 import { baseApi, createQueryFn } from './baseApi';
 
 export const overviewApi = baseApi.injectEndpoints({

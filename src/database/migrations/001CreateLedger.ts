@@ -46,7 +46,9 @@ export const CREATE_LEDGER = `
   -- Covers list order, search and every filter.
   CREATE INDEX transactions_by_date ON transactions
     (date, sequence, type, amount, category_id, payment_method_id, normalized_note);
-  -- Covers the balance and all period totals.
+  -- The narrowest index that covers the balance.
+  CREATE INDEX transactions_by_amount ON transactions (type, amount);
+  -- Covers all period totals.
   CREATE INDEX transactions_by_type ON transactions
     (type, date, amount, category_id, payment_method_id);
   CREATE INDEX transactions_by_note ON transactions (type, normalized_note, date)

@@ -7,7 +7,7 @@ export const onboarding = {
     quick: { title: 'Three taps to log', message: 'Amount, category, save.' },
     private: {
       title: 'Private by design',
-      message: 'Records stay on your phone. No account needed.',
+      message: 'On your phone, with no account.',
     },
     plan: { title: 'Plan ahead', message: 'Budgets, bills, loans and goals together.' },
   },

@@ -34,6 +34,10 @@ function AnalyticsContent({
   const { formatMonth } = useDates();
   const breakdownProps = { type, period: getMonthRange(analytics.month), breakdown: analytics };
   const hasTrend = analytics.trend.some(({ amount }) => amount > 0);
+  const addAction = {
+    label: t(`analytics.${type}.add`),
+    onPress: () => navigation.navigate('TransactionForm', { type }),
+  };
   return (
     <>
       {hasTrend && <TrendCard type={type} analytics={analytics} />}
@@ -47,10 +51,8 @@ function AnalyticsContent({
           illustration={<IconIllustration icon="pie-chart-outline" color={colors.accent} />}
           title={t(`analytics.${type}.emptyTitle`, { month: formatMonth(analytics.month, 'name') })}
           message={t(`analytics.${type}.emptyMessage`)}
-          action={{
-            label: t(`analytics.${type}.add`),
-            onPress: () => navigation.navigate('TransactionForm', { type }),
-          }}
+          // Below the chart the button would lie under the FAB.
+          action={hasTrend ? undefined : addAction}
         />
       )}
     </>

@@ -21,7 +21,7 @@ export function CurrencyChangeDetails({ plan }: { plan: CurrencyChangePlan }) {
   const formatterAfter = createMoneyFormatter(languageTag, plan.currency);
   const moneyAfter = areAmountsHidden ? maskFormatter(formatterAfter) : formatterAfter;
   return (
-    <View style={tw`p-3.5 gap-2 rounded-button bg-surfaceRaised`}>
+    <View testID="currency-example" style={tw`p-3.5 gap-2 rounded-button bg-surfaceRaised`}>
       <StatRow>
         <Stat label={t('settings.currency.before')}>
           {moneyBefore.format(plan.example.amountBefore)}
