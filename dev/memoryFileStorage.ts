@@ -23,6 +23,7 @@ export function createMemoryFileStorage(files: FileMap = new Map()): FileStorage
     getImageSource: (uri) => ({ uri }),
     getFileSize: async (uri) => files.get(uri)?.length ?? null,
     readBytes: async (uri) => requireBytes(uri),
+    readText: async (uri) => new TextDecoder().decode(requireBytes(uri)),
     async writeFile(uri, content) {
       files.set(uri, typeof content === 'string' ? new TextEncoder().encode(content) : content);
     },

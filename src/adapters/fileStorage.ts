@@ -8,6 +8,8 @@ export interface FileStorage {
   /** In bytes, or null when the file does not exist. */
   getFileSize(uri: string): Promise<number | null>;
   readBytes(uri: string): Promise<Uint8Array>;
+  /** Decodes UTF-8 in native code. */
+  readText(uri: string): Promise<string>;
   /** Like `copyFile` and `moveFile`, creates parent directories and replaces an existing file. */
   writeFile(uri: string, content: string | Uint8Array): Promise<void>;
   copyFile(sourceUri: string, destinationUri: string): Promise<void>;

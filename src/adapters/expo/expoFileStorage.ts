@@ -17,6 +17,7 @@ export const expoFileStorage: FileStorage = {
     return file.exists ? file.size : null;
   },
   readBytes: async (uri) => new File(uri).bytes(),
+  readText: async (uri) => new File(uri).text(),
   writeFile: async (uri, content) => prepareDestination(uri).write(content),
   copyFile: async (sourceUri, destinationUri) =>
     new File(sourceUri).copy(prepareDestination(destinationUri), { overwrite: true }),

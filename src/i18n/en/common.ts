@@ -10,6 +10,7 @@ export const common = {
   save: 'Save',
   undo: 'Undo',
   retry: 'Try again',
+  showMore: 'Show more',
   seeAll: 'See all',
   moreOptions: 'More options',
   openMenu: 'Open menu',
