@@ -6,6 +6,7 @@ import {
   type DateRange,
   type LocalDate,
 } from './dates';
+import { divideRoundingHalfUp } from './money';
 
 export type Frequency = 'daily' | 'weekly' | 'monthly' | 'quarterly' | 'yearly';
 
@@ -21,6 +22,8 @@ const INTERVALS = {
   quarterly: { length: 3, addUnits: addMonthsToDate, countUnits: countMonthsBetween },
   yearly: { length: 12, addUnits: addMonthsToDate, countUnits: countMonthsBetween },
 };
+
+const OCCURRENCES_PER_YEAR = { daily: 365n, weekly: 52n, monthly: 12n, quarterly: 4n, yearly: 1n };
 
 /** Occurrence 0 is `anchorDate`. Computed from the anchor so that a month-end clamp never drifts. */
 export function getOccurrenceDate({ anchorDate, frequency }: Schedule, index: number): LocalDate {
@@ -43,6 +46,11 @@ export function getOccurrenceAfter(schedule: Schedule, date: LocalDate): LocalDa
   return getOccurrenceOnOrAfter(schedule, addDaysToDate(date, 1));
 }
 
+export function countOccurrences(schedule: Schedule, { startDate, endDate }: DateRange): number {
+  const endIndex = countOccurrencesBefore(schedule, addDaysToDate(endDate, 1));
+  return Math.max(0, endIndex - countOccurrencesBefore(schedule, startDate));
+}
+
 /** The occurrences within `range`, oldest first, at most `maxCount`. */
 export function listOccurrences(
   schedule: Schedule,
@@ -50,7 +58,26 @@ export function listOccurrences(
   maxCount = Infinity,
 ): LocalDate[] {
   const firstIndex = countOccurrencesBefore(schedule, range.startDate);
-  const endIndex = countOccurrencesBefore(schedule, addDaysToDate(range.endDate, 1));
-  const length = Math.max(0, Math.min(endIndex - firstIndex, maxCount));
+  const length = Math.min(countOccurrences(schedule, range), maxCount);
   return Array.from({ length }, (_, offset) => getOccurrenceDate(schedule, firstIndex + offset));
+}
+
+/** `nextDate`, or the first occurrence from `today` when `nextDate` has passed. */
+export function skipPastOccurrences(
+  schedule: Schedule,
+  nextDate: LocalDate,
+  today: LocalDate,
+): LocalDate {
+  return nextDate < today ? getOccurrenceOnOrAfter(schedule, today) : nextDate;
+}
+
+/** What repeating amounts add up to in an average month and in a year. Rounded once. */
+export function calculateEquivalentTotals(
+  items: readonly { amount: number; frequency: Frequency }[],
+): { monthly: number; yearly: number } {
+  const yearlyTotal = items.reduce(
+    (total, { amount, frequency }) => total + BigInt(amount) * OCCURRENCES_PER_YEAR[frequency],
+    0n,
+  );
+  return { monthly: divideRoundingHalfUp(yearlyTotal, 12), yearly: Number(yearlyTotal) };
 }
