@@ -39,3 +39,9 @@ export class ApiError extends Error {
 export function createRequestError(code: ErrorCode, message: string): ApiError {
   return new ApiError(code, message, message);
 }
+
+export function getErrorMessage(error: unknown): string {
+  // A refused connection to a host with several addresses is an AggregateError without a message.
+  if (error instanceof AggregateError) return error.errors.map(getErrorMessage).join(', ');
+  return error instanceof Error ? error.message : String(error);
+}
