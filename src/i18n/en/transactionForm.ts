@@ -1,1 +1,23 @@
-export const transactionForm = {};
+export const transactionForm = {
+  title: { new: 'New transaction', edit: 'Edit transaction', duplicate: 'New copy' },
+  save: { expense: 'Save expense', income: 'Save income' },
+  saved: { expense: 'Expense saved', income: 'Income saved' },
+  updated: 'Changes saved',
+  duplicate: 'Duplicate',
+  more: 'More',
+  moreCategories: 'More categories',
+  notePlaceholder: 'Add a note',
+  suggestion: 'Use {{note}}, {{category}}, {{paymentMethod}}',
+  pickDate: 'Pick a date',
+  divisionByZero: 'You can’t divide by zero.',
+  factorDecimals: 'Multiply or divide by a number with at most 6 decimals.',
+  keys: {
+    decimalPoint: 'Decimal point',
+    backspace: 'Backspace',
+    backspaceHint: 'Hold to clear the amount',
+    plus: 'Plus',
+    minus: 'Minus',
+    multiply: 'Multiply',
+    divide: 'Divide',
+  },
+};

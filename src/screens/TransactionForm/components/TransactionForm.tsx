@@ -1,0 +1,106 @@
+import { FormikProvider } from 'formik';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { useScreenExit } from '../../../components/forms/useLeaveGuard';
+import { useSavingForm } from '../../../components/forms/useSavingForm';
+import { useLedger } from '../../../components/hooks/useLedger';
+import { KeyboardScrollView } from '../../../components/KeyboardScrollView';
+import { Screen } from '../../../components/Screen';
+import { useTranslate } from '../../../i18n/useTranslate';
+import type { TransactionFormData } from '../../../services/transactionFormService';
+import { usePreference, useToday } from '../../../store/hooks';
+import { useAppTheme } from '../../../theme/appTheme';
+import {
+  createInitialValues,
+  getFormMode,
+  TRANSACTION_FORM_SCHEMA,
+  type FormParams,
+  type TransactionFormValues,
+} from '../formValues';
+import { useFormLayout } from '../hooks/useFormLayout';
+import { useSaveTransaction } from '../hooks/useSaveTransaction';
+import { createKeypadStore } from '../keypadStore';
+import { AmountDisplay } from './AmountDisplay';
+import { CategoryGrid } from './CategoryGrid';
+import { DetailChips } from './DetailChips';
+import { EditActions } from './EditActions';
+import { Keypad } from './Keypad';
+import { LeaveGuard } from './LeaveGuard';
+import { NoteField } from './NoteField';
+import { TypeTabs } from './TypeTabs';
+
+interface TransactionFormProps extends TransactionFormData {
+  title: string;
+  params: FormParams;
+}
+
+export function TransactionForm({ title, params, source, ...props }: TransactionFormProps) {
+  const t = useTranslate();
+  const { tw } = useAppTheme();
+  const layout = useFormLayout();
+  const today = useToday();
+  const { currency, paymentMethods } = useLedger();
+  const lastPaymentMethodId = usePreference('lastPaymentMethodId');
+  const edited = getFormMode(params) === 'edit' ? source : null;
+  const saveTransaction = useSaveTransaction(edited);
+  const { isLeaving, leaveScreen } = useScreenExit();
+
+  const [keypad] = useState(() => createKeypadStore(source?.amount ?? null, currency.decimalCount));
+  const [initialValues] = useState(() =>
+    createInitialValues(params, source, { today, lastPaymentMethodId, paymentMethods }),
+  );
+
+  async function saveValues(values: TransactionFormValues) {
+    const { amount, errorKey } = keypad.getResult();
+    return errorKey === null && saveTransaction({ ...values, amount });
+  }
+
+  const { formik, saveErrorMessage } = useSavingForm(
+    { initialValues, validationSchema: TRANSACTION_FORM_SCHEMA, onSave: saveValues },
+    leaveScreen,
+  );
+
+  function submitForm() {
+    // The keyboard hides the categories, and with them their error.
+    Keyboard.dismiss();
+    void formik.submitForm();
+  }
+
+  const { isKeyboardVisible, hasFixedTabs } = layout;
+  return (
+    <FormikProvider value={formik}>
+      <LeaveGuard keypad={keypad} areFieldsDirty={formik.dirty} isLeaving={isLeaving} />
+      <Screen
+        title={title}
+        navigationButton="close"
+        actions={edited && <EditActions transactionId={edited.id} onDeleted={leaveScreen} />}
+        toolbar={hasFixedTabs && !isKeyboardVisible && <TypeTabs />}
+        footer={
+          <>
+            {saveErrorMessage !== null && (
+              <Banner tone="danger" title={t('common.notSavedTitle')} message={saveErrorMessage} />
+            )}
+            {!isKeyboardVisible && <Keypad isCompact={layout.isCompact} onKey={keypad.pressKey} />}
+            <Button label={t(`transactionForm.save.${formik.values.type}`)} onPress={submitForm} />
+          </>
+        }
+      >
+        <AmountDisplay keypad={keypad} layout={layout} />
+        <KeyboardScrollView
+          style={isKeyboardVisible ? tw`flex-1` : tw`grow-0`}
+          contentContainerStyle={tw`px-4`}
+        >
+          <View style={tw.style('gap-2 pb-2', isKeyboardVisible && 'hidden')}>
+            {!hasFixedTabs && <TypeTabs />}
+            <CategoryGrid layout={layout} mostUsedIds={props.mostUsedCategoryIds} />
+          </View>
+          <NoteField />
+          <DetailChips />
+        </KeyboardScrollView>
+      </Screen>
+    </FormikProvider>
+  );
+}
