@@ -52,7 +52,9 @@ export function AmountDisplay({ keypad, layout }: { keypad: KeypadStore; layout:
   );
 
   return (
-    <View style={tw.style('px-4 pb-1 items-center', !layout.isKeyboardVisible && 'grow justify-center')}>
+    <View
+      style={tw.style('px-4 pb-1 items-center', !layout.isKeyboardVisible && 'grow justify-center')}
+    >
       <View style={tw`min-h-4.5 max-w-full flex-row flex-wrap justify-center gap-x-2`}>
         {calculation !== null && (
           <Text variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="head">

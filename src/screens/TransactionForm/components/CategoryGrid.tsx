@@ -35,7 +35,8 @@ export function CategoryGrid({ layout, mostUsedIds }: CategoryGridProps) {
     pinnedId,
     count: layout.categoryColumnCount * layout.categoryRowCount - 1,
   });
-  const isSelectionHidden = selectedId !== '' && !visibleCategories.some(({ id }) => id === selectedId);
+  const isSelectionHidden =
+    selectedId !== '' && !visibleCategories.some(({ id }) => id === selectedId);
   if (isSelectionHidden && pinnedId !== selectedId) setPinnedId(selectedId);
 
   const tileStyle = tw`w-1/${layout.categoryColumnCount}`;
