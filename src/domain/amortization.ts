@@ -46,10 +46,10 @@ function raiseToPower(base: bigint, exponent: number): bigint {
   return result;
 }
 
-type SuggestionTerms = Omit<LoanTerms, 'installmentAmount'>;
+export type BaseLoanTerms = Omit<LoanTerms, 'installmentAmount'>;
 
 /** P·r·(1+r)^n / ((1+r)^n − 1) as an exact fraction, or P/n at a rate of 0; rounded half up. */
-function calculateAnnuityAmount(terms: SuggestionTerms): number {
+function calculateAnnuityAmount(terms: BaseLoanTerms): number {
   const { principalAmount, monthCount } = terms;
   const rateUnits = BigInt(toRateUnits(terms.annualRatePercent));
   if (rateUnits === 0n) return divideRoundingHalfUp(principalAmount, monthCount);
@@ -64,7 +64,7 @@ function calculateAnnuityAmount(terms: SuggestionTerms): number {
 }
 
 /** The annuity amount, but always more than the first month's interest. */
-export function suggestInstallmentAmount(terms: SuggestionTerms): number {
+export function suggestInstallmentAmount(terms: BaseLoanTerms): number {
   const firstInterest = calculateMonthlyInterest(terms.principalAmount, terms.annualRatePercent);
   return Math.max(calculateAnnuityAmount(terms), firstInterest + 1);
 }

@@ -19,9 +19,10 @@ import {
   type ValidationResult,
 } from './validation';
 
-export const MAX_LOAN_MONTH_COUNT = 480;
+const MAX_LOAN_MONTH_COUNT = 480;
 const MAX_ANNUAL_RATE_PERCENT = 100;
 const LOAN_REMINDER_DAYS = 3;
+const EXTRA_AMOUNT_RATIOS = [0.1, 0.25, 0.5];
 
 export interface Loan extends LoanTerms {
   id: string;
@@ -44,6 +45,8 @@ export interface LoanPayment {
   /** The expense that the payment created. The user may have deleted it since. */
   transactionId: string | null;
 }
+
+export type InstallmentStatus = 'paid' | 'overdue' | 'next' | 'scheduled';
 
 export interface LoanSummary {
   loan: Loan;
@@ -76,12 +79,27 @@ export function countInstallmentsDueBy(loan: Pick<Loan, 'startDate'>, date: Loca
   return Math.max(0, occurrenceCount - 1);
 }
 
+/** Meaningful only while the loan is open. */
+export function getNextDueDate({ loan, paidCount }: LoanSummary): LocalDate {
+  return getInstallmentDate(loan, paidCount + 1);
+}
+
+export function getInstallmentStatus(
+  { loan, paidCount }: LoanSummary,
+  number: number,
+  today: LocalDate,
+): InstallmentStatus {
+  if (number <= paidCount) return 'paid';
+  if (getInstallmentDate(loan, number) < today) return 'overdue';
+  return number === paidCount + 1 ? 'next' : 'scheduled';
+}
+
 export function calculateOutstandingAmount(terms: LoanTerms, paidCount: number): number {
   const paidInstallments = calculateAmortizationSchedule(terms, paidCount);
   return paidInstallments.at(-1)?.outstandingAmount ?? terms.principalAmount;
 }
 
-export function isLoanOpen(loan: Loan): boolean {
+function isLoanOpen(loan: Loan): boolean {
   return calculateOutstandingAmount(loan, loan.paidInstallmentCount) > 0;
 }
 
@@ -107,6 +125,25 @@ export function summarizeLoan(loan: Loan): LoanSummary {
     nextInstallment: remainingInstallments[0] ?? null,
     endDate: getInstallmentDate(loan, installments.length),
   };
+}
+
+export interface InstallmentYear {
+  year: string;
+  installments: Installment[];
+}
+
+export function groupInstallmentsByYear(
+  loan: Loan,
+  installments: readonly Installment[],
+): InstallmentYear[] {
+  const groups: InstallmentYear[] = [];
+  for (const installment of installments) {
+    const year = getInstallmentDate(loan, installment.number).slice(0, 4);
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.year === year) lastGroup.installments.push(installment);
+    else groups.push({ year, installments: [installment] });
+  }
+  return groups;
 }
 
 /** The unpaid instalments of `loan` that match `query`, oldest first. */
@@ -151,6 +188,14 @@ export function simulateExtraPayment(
     savedInterestAmount: summary.remainingInterestAmount - sumInterest(installments),
     endDate: getInstallmentDate(loan, paidCount + installments.length),
   };
+}
+
+/** Distinct round amounts near a tenth, a quarter and a half of `installmentAmount`, ascending. */
+export function suggestExtraAmounts(installmentAmount: number): number[] {
+  const amounts = EXTRA_AMOUNT_RATIOS.map((ratio) =>
+    Number(Math.ceil(installmentAmount * ratio).toPrecision(1)),
+  );
+  return [...new Set(amounts)];
 }
 
 export function validateAnnualRate(annualRatePercent: number): ValidationResult {

@@ -4,7 +4,7 @@ import { sumAmounts } from './money';
 import { assertValid, validateAmount, validateName } from './validation';
 
 export const NET_WORTH_KINDS = {
-  asset: ['cash', 'savings', 'investment', 'pension', 'property', 'vehicle', 'other'],
+  asset: ['savings', 'cash', 'investment', 'pension', 'property', 'vehicle', 'other'],
   liability: ['creditCard', 'mortgage', 'loan', 'overdraft', 'tax', 'personal', 'other'],
 } as const;
 

@@ -14,7 +14,7 @@ import { AppError } from '../domain/appError';
 import { compareDates, type LocalDate } from '../domain/dates';
 import {
   assertValidLoan,
-  getInstallmentDate,
+  getNextDueDate,
   sumMonthlyInstallments,
   summarizeLoan,
   type Loan,
@@ -58,10 +58,6 @@ export interface InstallmentReference {
 export interface LoanPaymentInput extends InstallmentReference {
   paidDate: LocalDate;
   shouldCreateExpense: boolean;
-}
-
-function getNextDueDate({ loan, paidCount }: LoanSummary): LocalDate {
-  return getInstallmentDate(loan, paidCount + 1);
 }
 
 export async function loadLoanPortfolio(executor: SqlExecutor): Promise<LoanPortfolio> {

@@ -1,7 +1,9 @@
 import {
   assertValidLoan,
+  getInstallmentStatus,
   listUnpaidInstallmentDues,
   simulateExtraPayment,
+  suggestExtraAmounts,
   sumMonthlyInstallments,
   summarizeLoan,
 } from '../../src/domain/loan';
@@ -131,4 +133,21 @@ describe('assertValidLoan', () => {
   test('accepts an instalment one minor unit above the first interest', () => {
     expect(() => assertValidLoan(buildLoanInput({ installmentAmount: 100_001 }))).not.toThrow();
   });
+});
+
+test.each([
+  [1, '2026-08-02', 'paid'],
+  [2, '2026-07-01', 'next'],
+  [2, '2026-07-02', 'overdue'],
+  [3, '2026-07-02', 'scheduled'],
+])('getInstallmentStatus of instalment %d on %s is %s', (number, today, expectedStatus) => {
+  const summary = summarizeLoan(buildLoan({ paidInstallmentCount: 1 }));
+  expect(getInstallmentStatus(summary, number, today)).toBe(expectedStatus);
+});
+
+test.each([
+  [42_191, [4000, 10_000, 20_000]],
+  [1, [1]],
+])('suggestExtraAmounts(%d) returns %j', (installmentAmount, expectedAmounts) => {
+  expect(suggestExtraAmounts(installmentAmount)).toEqual(expectedAmounts);
 });

@@ -1,0 +1,39 @@
+import { test } from '../node/previewDriver';
+
+const NEGATIVE_NET_WORTH_SQL = `
+  DELETE FROM net_worth_items WHERE kind IN ('pension', 'vehicle', 'investment');
+  UPDATE net_worth_snapshots SET asset_amount = asset_amount - 4200000`;
+
+test('net worth with sample data', async ({ app }) => {
+  await app.openApp({ data: 'sample' });
+  await app.getByRole('button', /^Net worth/).scrollIntoViewIfNeeded();
+  await app.captureScreenshots('net-worth-card-full');
+  await app.pressButton(/^Net worth/);
+  await app.captureScreenshots('net-worth-full', { height: 1560 });
+  await app.pressButton(/^Index fund/);
+  await app.captureScreenshots('net-worth-edit-item');
+  await app.pressButton('Delete asset');
+  await app.captureScreenshots('net-worth-delete-item');
+});
+
+test('negative net worth', async ({ app }) => {
+  await app.openApp({ data: 'sample', sql: NEGATIVE_NET_WORTH_SQL });
+  await app.openDrawerItem('Net Worth');
+  await app.captureScreenshots('net-worth-negative');
+});
+
+test('first net worth item', async ({ app }) => {
+  const sql = 'DELETE FROM net_worth_items; DELETE FROM net_worth_snapshots; DELETE FROM loans';
+  await app.openApp({ data: 'sample', sql });
+  await app.getByRole('button', /^Net worth/).scrollIntoViewIfNeeded();
+  await app.captureScreenshots('net-worth-card-empty');
+  await app.pressButton(/^Net worth/);
+  await app.captureScreenshots('net-worth-empty');
+  await app.pressButton('Add a liability');
+  await app.captureScreenshots('net-worth-new-item');
+  await app.getByRole('tab', 'Asset').click();
+  await app.fillField('Name', 'Savings account');
+  await app.fillField('What it’s worth today', '4200');
+  await app.pressButton('Save');
+  await app.captureScreenshots('net-worth-first-month');
+});

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { IconButton } from '../../../components/Button';
+import { useWriteAction } from '../../../components/hooks/useWriteAction';
+import { useConfirm } from '../../../components/overlays/ConfirmProvider';
+import { MenuSheet, type MenuItem } from '../../../components/overlays/MenuSheet';
+import { useTranslate } from '../../../i18n/useTranslate';
+import type { LoanDetail } from '../../../services/loanService';
+import { useDeleteLoanMutation, useUndoLoanPaymentMutation } from '../../../store/loanApi';
+
+export function LoanMenuButton({ detail: { loan, paidCount, payments } }: { detail: LoanDetail }) {
+  const t = useTranslate();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const runWrite = useWriteAction();
+  const [deleteLoan] = useDeleteLoanMutation();
+  const [undoLoanPayment] = useUndoLoanPaymentMutation();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const loanId = loan.id;
+  const expensePayments = payments.filter((payment) => payment.transactionId !== null);
+
+  async function undoLastPayment() {
+    const hasExpense = expensePayments.some((payment) => payment.installmentNumber === paidCount);
+    const isConfirmed = await confirm({
+      title: t('loans.payment.undoTitle'),
+      message: t(
+        hasExpense ? 'loans.payment.undoMessageWithExpense' : 'loans.payment.undoMessage',
+        {
+          number: paidCount,
+        },
+      ),
+      confirmLabel: t('loans.payment.undoConfirm'),
+      icon: 'arrow-undo-outline',
+    });
+    if (!isConfirmed) return;
+    await undoLoanPayment({ loanId, installmentNumber: paidCount }).unwrap();
+    return { text: t('loans.payment.undone') };
+  }
+
+  async function deleteAndLeave() {
+    const isConfirmed = await confirm({
+      title: t('loans.delete.title', { name: loan.name }),
+      message: t('loans.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteLoan(loanId).unwrap();
+    navigation.goBack();
+    return { text: t('loans.delete.done') };
+  }
+
+  const items: (MenuItem | false)[] = [
+    {
+      label: t('loans.edit'),
+      icon: 'create-outline',
+      onPress: () => navigation.navigate('LoanForm', { loanId }),
+    },
+    expensePayments.length > 0 && {
+      label: t('loans.viewExpenses'),
+      icon: 'receipt-outline',
+      onPress: () => navigation.navigate('TransactionSearch', { filter: { loanId } }),
+    },
+    paidCount > 0 && {
+      label: t('loans.payment.undo'),
+      icon: 'arrow-undo-outline',
+      onPress: () => runWrite(undoLastPayment),
+    },
+    {
+      label: t('loans.delete.label'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => runWrite(deleteAndLeave),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common.moreOptions')}
+        onPress={() => setIsMenuVisible(true)}
+      />
+      <MenuSheet
+        isVisible={isMenuVisible}
+        title={loan.name}
+        items={items.filter((item) => item !== false)}
+        onClose={() => setIsMenuVisible(false)}
+      />
+    </>
+  );
+}
