@@ -11,10 +11,19 @@ const CONNECTION_PRAGMAS = `
   PRAGMA cache_size = -32768;
 `;
 
+async function getStoredVersion(database: Database): Promise<number> {
+  const row = await database.selectOne<{ user_version: number }>('PRAGMA user_version');
+  return row?.user_version ?? 0;
+}
+
+/** True until the first migration has been applied. */
+export async function isDatabaseEmpty(database: Database): Promise<boolean> {
+  return (await getStoredVersion(database)) === 0;
+}
+
 /** Configures the connection and applies pending migrations. A newer file is left unmodified. */
 export async function openDatabase(database: Database): Promise<void> {
-  const row = await database.selectOne<{ user_version: number }>('PRAGMA user_version');
-  const storedVersion = row?.user_version ?? 0;
+  const storedVersion = await getStoredVersion(database);
   if (storedVersion > MIGRATIONS.length) {
     throw new AppError(
       'errors.databaseNewer',

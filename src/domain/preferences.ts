@@ -14,8 +14,6 @@ export interface Preferences {
   areNotificationsEnabled: boolean;
   isLockEnabled: boolean;
   isBiometricEnabled: boolean;
-  /** False until the first launch has cleared keychain items left by an earlier installation. */
-  hasLaunched: boolean;
   lastBackupAt: Timestamp | null;
   backupReminderDismissedAt: Timestamp | null;
 }
@@ -28,7 +26,6 @@ export const DEFAULT_PREFERENCES: Preferences = {
   areNotificationsEnabled: false,
   isLockEnabled: false,
   isBiometricEnabled: false,
-  hasLaunched: false,
   lastBackupAt: null,
   backupReminderDismissedAt: null,
 };

@@ -1,16 +1,17 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useServiceContext } from '../../store/hooks';
+import { useAppSelector, useServiceContext } from '../../store/hooks';
 
-/** While `isEnabled`, Android's Back button calls `onBackPress` instead of navigating. */
+/** While `isEnabled` and unlocked, Android's Back button calls `onBackPress` instead of navigating. */
 export function useBackPress(isEnabled: boolean, onBackPress: () => void): void {
   const { appLifecycle } = useServiceContext();
   const handleBackPress = useEffectEvent(onBackPress);
+  const isLocked = useAppSelector((state) => state.session.isLocked);
   useEffect(() => {
-    if (!isEnabled) return;
+    if (!isEnabled || isLocked) return;
     return appLifecycle.subscribeToBackPress(() => {
       handleBackPress();
       return true;
     });
-  }, [appLifecycle, isEnabled]);
+  }, [appLifecycle, isEnabled, isLocked]);
 }

@@ -5,6 +5,7 @@ import { Dialog } from 'react-native-paper';
 import { useTranslate } from '../../i18n/useTranslate';
 import { useAppTheme } from '../../theme/appTheme';
 import { Button } from '../Button';
+import { useBackPress } from '../hooks/useBackPress';
 import { IconTile, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { useIsTopmostOverlay } from './OverlayStack';
@@ -38,10 +39,11 @@ interface ConfirmRequest extends ConfirmOptions {
 function ConfirmDialog({ resolve, isDestructive, ...options }: ConfirmRequest) {
   const t = useTranslate();
   const { tw, colors } = useAppTheme();
-  useIsTopmostOverlay(true);
+  useBackPress(useIsTopmostOverlay(true), () => resolve(false));
   return (
     <Dialog
       visible
+      dismissableBackButton={false}
       onDismiss={() => resolve(false)}
       style={tw`max-h-[86%] rounded-sheet bg-surface border border-border`}
     >

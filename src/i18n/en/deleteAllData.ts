@@ -5,5 +5,7 @@ export const deleteAllData = {
   message:
     'This erases every record and receipt on this phone, your PIN and your reminders, and signs you out. It cannot be undone. Backups in Google Drive remain.',
   confirm: 'Delete everything',
+  backUpFirst: 'Save a backup first',
+  incomplete: 'Your records were deleted, but some files or settings were not. Please try again.',
   done: 'All data deleted',
 };

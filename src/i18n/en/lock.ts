@@ -1,1 +1,47 @@
-export const lock = {};
+export const lock = {
+  unlockTitle: 'Enter your PIN',
+  unlockMessage: 'Pennyfern is locked',
+  digitsEntered: '{{enteredCount}} of {{pinLength}} digits entered',
+  deleteDigit: 'Delete digit',
+  useBiometrics: 'Unlock with biometrics',
+  biometricPrompt: 'Unlock Pennyfern',
+  usePin: 'Use PIN',
+  wrongPin_one: 'Wrong PIN. 1 try left before a short wait.',
+  wrongPin_other: 'Wrong PIN. {{count}} tries left.',
+  lockout: 'Too many tries. Try again in {{secondCount}} s.',
+  storageError: 'Your phone’s secure storage did not answer.',
+  missingPin: 'Your PIN did not move to this phone. Confirm it’s you to choose a new one.',
+  forgotPin: 'Forgot PIN',
+  resetPin: 'Choose a new PIN',
+  resetPrompt: 'Confirm it’s you to reset your PIN',
+  resetFailed: 'Your phone could not confirm it’s you.',
+  noDeviceLock:
+    'This phone has no screen lock to confirm it’s you, so the only way back in is to erase your data.',
+  current: { title: 'Enter your current PIN', message: 'This confirms it’s you.' },
+  create: {
+    title: 'Choose a PIN',
+    message: 'Use 4 to 6 digits. If you forget it, your phone’s own screen lock can reset it.',
+    confirmTitle: 'Enter it again',
+    confirmMessage: 'Repeat the PIN to confirm it.',
+    mismatch: 'The two PINs did not match. Start again.',
+  },
+  setup: {
+    set: { title: 'App lock', done: 'App lock is on' },
+    change: { title: 'Change PIN', done: 'PIN changed' },
+    remove: { title: 'Turn off app lock', done: 'App lock is off' },
+  },
+  settings: {
+    section: 'Security',
+    appLock: 'App lock',
+    appLockDescription: 'Ask for a PIN on launch and after a minute away',
+    biometrics: 'Fingerprint or face',
+    biometricsDescription: 'Unlock without typing your PIN',
+  },
+  onboarding: {
+    title: 'Keep it private',
+    message: 'Add a PIN, so that anyone else holding your phone sees nothing.',
+    setPin: 'Set a PIN',
+    skip: 'Not now',
+    enabledMessage: 'Pennyfern asks for your PIN on launch and after a minute away.',
+  },
+};

@@ -1,5 +1,57 @@
-import type { ReactNode } from 'react';
+import { Component, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { EmptyState } from '../../components/EmptyState';
+import { IconIllustration } from '../../components/Illustration';
+import { useTranslate } from '../../i18n/useTranslate';
+import { useServiceContext } from '../../store/hooks';
+import { useAppTheme } from '../../theme/appTheme';
+
+function CrashScreen({ onRestart }: { onRestart: () => void }) {
+  const t = useTranslate();
+  const { tw, colors } = useAppTheme();
+  return (
+    <SafeAreaView style={tw`flex-1 bg-background`}>
+      <ScrollView contentContainerStyle={tw`grow px-4`}>
+        <EmptyState
+          illustration={<IconIllustration icon="bandage-outline" color={colors.warningFill} />}
+          title={t('crash.title')}
+          message={t('crash.message')}
+          action={{ label: t('crash.restart'), onPress: onRestart }}
+        />
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+interface ErrorBoundaryProps {
+  onError: (error: unknown) => void;
+  children: ReactNode;
+}
+
+// React offers error boundaries only as class components.
+class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  override componentDidCatch(error: unknown) {
+    this.props.onError(error);
+  }
+
+  override render() {
+    if (!this.state.hasError) return this.props.children;
+    return <CrashScreen onRestart={() => this.setState({ hasError: false })} />;
+  }
+}
+
+/** Reports a rendering error and offers to mount `children` afresh. */
 export function CrashBoundary({ children }: { children: ReactNode }) {
-  return children;
+  const { crashReporter } = useServiceContext();
+  return (
+    <ErrorBoundary onError={(error) => crashReporter.captureError(error)}>{children}</ErrorBoundary>
+  );
 }

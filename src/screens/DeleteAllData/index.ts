@@ -1,1 +1,2 @@
 export { DeleteAllDataRow } from './DeleteAllDataRow';
+export { useDeleteAllData } from './useDeleteAllData';

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { useConfirm } from '../../components/overlays/ConfirmProvider';
+import { DEFAULT_PREFERENCES } from '../../domain/preferences';
+import { useTranslate } from '../../i18n/useTranslate';
+import { useDeleteAllDataMutation } from '../../store/deleteAllDataApi';
+import { useUpdatePreferences } from '../../store/hooks';
+
+/** Returns a function that confirms, deletes everything, and resolves with whether it did. */
+export function useDeleteAllData() {
+  const t = useTranslate();
+  const confirm = useConfirm();
+  const updatePreferences = useUpdatePreferences();
+  const [deleteAllData] = useDeleteAllDataMutation();
+
+  return async (details: ReactNode): Promise<boolean> => {
+    const isConfirmed = await confirm({
+      title: t('deleteAllData.title'),
+      message: t('deleteAllData.message'),
+      confirmLabel: t('deleteAllData.confirm'),
+      isDestructive: true,
+      details,
+    });
+    if (!isConfirmed) return false;
+    await deleteAllData().unwrap();
+    updatePreferences({
+      isLockEnabled: false,
+      isBiometricEnabled: false,
+      lastBackupAt: null,
+      backupReminderDismissedAt: null,
+      lastPaymentMethodId: DEFAULT_PREFERENCES.lastPaymentMethodId,
+    });
+    return true;
+  };
+}
