@@ -1,0 +1,159 @@
+import { screen } from '@testing-library/react-native';
+
+import { findBudget } from '../../src/database/budgetRepository';
+import { insertCategories } from '../../src/database/categoryRepository';
+import { saveTestBudget } from '../helpers/budgets';
+import { fillField, openDrawerItem, pressButton, renderApp } from '../helpers/renderApp';
+import { failWrites, saveTransactions } from '../helpers/testContext';
+
+async function openBudgets(seed) {
+  const context = await renderApp({ seed });
+  await openDrawerItem('Budgets');
+  return context;
+}
+
+async function openNewBudgetForm(seed) {
+  const context = await openBudgets(seed);
+  await pressButton('Set a budget');
+  return context;
+}
+
+async function seedAprilAndMay(context) {
+  await saveTestBudget(context, { month: '2026-04', totalLimit: 50000 });
+  await saveTestBudget(context, { limits: { food: 2000 } });
+}
+
+function seedManyCategories({ database }) {
+  const categories = Array.from({ length: 200 }, (_, index) => ({
+    id: `custom-${index}`,
+    name: `Custom ${index}`,
+    type: 'expense',
+    icon: 'cart-outline',
+    color: '#22C55E',
+    isBuiltIn: false,
+  }));
+  return insertCategories(database, categories);
+}
+
+describe('budget form', () => {
+  test('a saved budget shows its category progress', async () => {
+    await openNewBudgetForm((context) => saveTransactions(context, [{ amount: 4500 }]));
+
+    await fillField('Monthly limit', '500');
+    await fillField('Food limit', '50,00');
+    await pressButton('Save budget');
+
+    expect(
+      screen.getByLabelText('Food, €45.00 of €50.00, €5.00 left, Close to the limit'),
+    ).toBeVisible();
+  });
+
+  test('an invalid category limit is rejected inline and kept', async () => {
+    await openNewBudgetForm();
+
+    await fillField('Monthly limit', '500');
+    await fillField('Food limit', '1.234');
+    await pressButton('Save budget');
+
+    expect(screen.getByText('Use at most 2 decimals.')).toBeVisible();
+    expect(screen.getByLabelText('Food limit')).toHaveDisplayValue('1.234');
+  });
+
+  test('category limits above the total are noted', async () => {
+    await openNewBudgetForm();
+
+    await fillField('Monthly limit', '100');
+    await fillField('Food limit', '130');
+
+    expect(screen.getByText(/€30\.00 more than the monthly limit/)).toBeVisible();
+  });
+
+  test('"Use averages" fills a blank limit with the three-month average', async () => {
+    await openNewBudgetForm((context) =>
+      saveTransactions(context, [{ date: '2026-02-10', amount: 9000 }]),
+    );
+
+    await pressButton('Use averages');
+
+    expect(screen.getByLabelText('Food limit')).toHaveDisplayValue('30.00');
+  });
+
+  test('a failed save shows its cause', async () => {
+    const context = await openNewBudgetForm();
+    await failWrites(context, 'budgets');
+
+    await fillField('Monthly limit', '500');
+    await pressButton('Save budget');
+
+    expect(screen.getByText(/out of storage/)).toBeVisible();
+  });
+
+  test('a search reaches a category beyond the first page of 200', async () => {
+    const context = await openNewBudgetForm(seedManyCategories);
+
+    await fillField('Monthly limit', '500');
+    await fillField('Search categories', 'custom 199');
+    await fillField('Custom 199 limit', '25');
+    await pressButton('Save budget');
+
+    expect((await findBudget(context.database, '2026-05')).categoryLimits).toEqual([
+      { categoryId: 'custom-199', limit: 2500 },
+    ]);
+  });
+
+  test('reopening the form shows the limit that was just saved', async () => {
+    await openNewBudgetForm();
+    await fillField('Monthly limit', '500');
+    await pressButton('Save budget');
+
+    await pressButton('Edit budget');
+
+    expect(screen.getByLabelText('Monthly limit')).toHaveDisplayValue('500.00');
+  });
+});
+
+describe('budgets screen', () => {
+  test('"Copy last month" fills an empty month without asking', async () => {
+    await openBudgets(seedAprilAndMay);
+    await pressButton('Next month');
+
+    await pressButton('Copy last month');
+
+    expect(screen.getByText('€0.00 of €20.00')).toBeVisible();
+  });
+
+  test.each([
+    ['Cancel', 10000],
+    ['Replace', 50000],
+  ])('"Copy last month" over a budget, then %s, leaves limit %i', async (answer, expectedLimit) => {
+    const context = await openBudgets(seedAprilAndMay);
+
+    await pressButton('More options');
+    await pressButton('Copy last month');
+    await pressButton(answer);
+
+    expect((await findBudget(context.database, '2026-05')).totalLimit).toBe(expectedLimit);
+  });
+
+  test('Undo restores a deleted budget', async () => {
+    await openBudgets(seedAprilAndMay);
+    await pressButton('More options');
+    await pressButton('Delete budget');
+    await pressButton('Delete');
+    expect(screen.getByText('No budget for May')).toBeVisible();
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('€0.00 of €20.00')).toBeVisible();
+  });
+
+  test('the screen returns to the current month after another drawer screen', async () => {
+    await openBudgets(seedAprilAndMay);
+    await pressButton('Previous month');
+
+    await openDrawerItem('Goals');
+    await openDrawerItem('Budgets');
+
+    expect(screen.getByRole('button', { name: 'May 2026' })).toBeVisible();
+  });
+});
