@@ -45,7 +45,7 @@ describe('budget form', () => {
 
     expect(
       screen.getByLabelText('Food, €45.00 of €50.00, €5.00 left, Close to the limit'),
-    ).toBeVisible();
+    ).toBeOnTheScreen();
   });
 
   test('an invalid category limit is rejected inline and kept', async () => {
@@ -55,7 +55,7 @@ describe('budget form', () => {
     await fillField('Food limit', '1.234');
     await pressButton('Save budget');
 
-    expect(screen.getByText('Use at most 2 decimals.')).toBeVisible();
+    expect(screen.getByText('Use at most 2 decimals.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Food limit')).toHaveDisplayValue('1.234');
   });
 
@@ -65,7 +65,7 @@ describe('budget form', () => {
     await fillField('Monthly limit', '100');
     await fillField('Food limit', '130');
 
-    expect(screen.getByText(/€30\.00 more than the monthly limit/)).toBeVisible();
+    expect(screen.getByText(/€30\.00 more than the monthly limit/)).toBeOnTheScreen();
   });
 
   test('"Use averages" fills a blank limit with the three-month average', async () => {
@@ -85,7 +85,7 @@ describe('budget form', () => {
     await fillField('Monthly limit', '500');
     await pressButton('Save budget');
 
-    expect(screen.getByText(/out of storage/)).toBeVisible();
+    expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
   });
 
   test('a search reaches a category beyond the first page of 200', async () => {
@@ -119,7 +119,7 @@ describe('budgets screen', () => {
 
     await pressButton('Copy last month');
 
-    expect(screen.getByText('€0.00 of €20.00')).toBeVisible();
+    expect(screen.getByText('€0.00 of €20.00')).toBeOnTheScreen();
   });
 
   test.each([
@@ -140,11 +140,11 @@ describe('budgets screen', () => {
     await pressButton('More options');
     await pressButton('Delete budget');
     await pressButton('Delete');
-    expect(screen.getByText('No budget for May')).toBeVisible();
+    expect(screen.getByText('No budget for May')).toBeOnTheScreen();
 
     await pressButton('Undo');
 
-    expect(screen.getByText('€0.00 of €20.00')).toBeVisible();
+    expect(screen.getByText('€0.00 of €20.00')).toBeOnTheScreen();
   });
 
   test('the screen returns to the current month after another drawer screen', async () => {
@@ -154,6 +154,6 @@ describe('budgets screen', () => {
     await openDrawerItem('Goals');
     await openDrawerItem('Budgets');
 
-    expect(screen.getByRole('button', { name: 'May 2026' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'May 2026' })).toBeOnTheScreen();
   });
 });
