@@ -1,4 +1,4 @@
 export { CsvImportScreen } from './CsvImportScreen';
 export { CsvSection } from './CsvSection';
-export { useCsvExport } from './useCsvExport';
-export { useStartCsvImport } from './useStartCsvImport';
+export { useCsvExport } from './hooks/useCsvExport';
+export { useStartCsvImport } from './hooks/useStartCsvImport';

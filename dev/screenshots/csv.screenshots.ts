@@ -1,0 +1,90 @@
+import { test, type PreviewDriver } from '../node/previewDriver';
+
+const BANK_CSV = `Date,Description,Amount,Category
+02/05/2026,Green Street Market,-48.20,Groceries
+03/05/2026,City bus,-2.80,Transport
+05/05/2026,Riverside Vets,-64.00,Pets
+07/05/2026,Northwind payroll,"3,200.00",Salary
+31/04/2026,Corner café,-4.10,Food
+12/05/2026,Garden centre,-23.95,Garden
+14/05/2026,Pharmacy,pending,Health
+16/05/2026,Cinema,-19.00,Fun
+`;
+const GERMAN_CSV = `Buchungstag;Empfänger;Verwendungszweck;Betrag;Währung;Saldo
+02.05.2026;Marktplatz;Wocheneinkauf;1.250;CHF;2.410
+03.05.2026;Stadtwerke;Strom Mai;84;CHF;2.326
+05.05.2026;Bäckerei Sonne;Frühstück;12;CHF;2.314
+`;
+
+async function pickFile(app: PreviewDriver, buttonName: string, name: string, buffer: Buffer) {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressButton(buttonName);
+  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer });
+}
+
+async function openDataScreen(app: PreviewDriver, data: string) {
+  await app.openApp({ data });
+  await app.openDrawerItem('Data');
+}
+
+async function answerQuestion(app: PreviewDriver, screenshotName: string, choiceName: RegExp) {
+  await app.getByRole('radio', choiceName).click();
+  await app.captureScreenshots(screenshotName);
+  await app.pressButton('Continue');
+}
+
+test('csv import', async ({ app }) => {
+  await openDataScreen(app, 'empty');
+  await pickFile(app, 'Import CSV', 'statement-may.csv', Buffer.from(BANK_CSV));
+  await app.getByRole('tab', 'Valid: 6').waitFor();
+  await app.captureScreenshots('csv-import-preview');
+  await app.getByRole('tab', 'Invalid: 2').click();
+  await app.captureScreenshots('csv-import-invalid');
+  await app.pressButton('Import 6 transactions');
+  await app.getByRole('heading', '6 transactions imported').waitFor();
+  await app.captureScreenshots('csv-import-summary');
+  await app.pressButton('Undo import');
+  await app.captureScreenshots('csv-import-undo');
+  await app.pressButton('Cancel');
+  await app.pressButton('Close');
+
+  await pickFile(app, 'Import CSV', 'statement-may.csv', Buffer.from(BANK_CSV));
+  await app.getByRole('tab', 'Duplicates: 6').waitFor();
+  await app.captureScreenshots('csv-import-duplicates');
+  await app.pressButton('Columns');
+  await app.getByRole('switch', 'Flip the sign').click();
+  await app.pressButton('Continue');
+  await app.getByRole('tab', 'Duplicates: 0').click();
+  await app.captureScreenshots('csv-import-empty-tab');
+});
+
+test('csv import mapping and questions', async ({ app }) => {
+  await openDataScreen(app, 'empty');
+  await pickFile(app, 'Import CSV', 'umsatz.csv', Buffer.from(GERMAN_CSV, 'latin1'));
+  await app.getByRole('button', 'Choose another file').waitFor();
+  await app.captureScreenshots('csv-import-refused');
+
+  await pickFile(app, 'Choose another file', 'umsatz.csv', Buffer.from(GERMAN_CSV));
+  await app.pressButton('Buchungstag: Not used');
+  await app.captureScreenshots('csv-import-column-sheet');
+  await app.pressButton('Date');
+  await app.pressButton('Empfänger: Not used');
+  await app.pressButton('Note');
+  await app.captureScreenshots('csv-import-columns-incomplete');
+  await app.pressButton('Betrag: Not used');
+  await app.pressButton('Amount');
+  await app.captureScreenshots('csv-import-columns');
+  await app.pressButton('Continue');
+
+  await answerQuestion(app, 'csv-import-question-currency', /^Import them/);
+  await answerQuestion(app, 'csv-import-question-date', /^Day first/);
+  await answerQuestion(app, 'csv-import-question-decimals', /^A comma/);
+  await answerQuestion(app, 'csv-import-question-sign', /^Expenses/);
+});
+
+test('csv export in parts', async ({ app }) => {
+  await openDataScreen(app, '21000');
+  await app.pressButton('Export CSV');
+  await app.pressButton('Share part 1');
+  await app.captureScreenshots('csv-export-parts');
+});

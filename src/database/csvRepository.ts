@@ -1,0 +1,81 @@
+import type { DuplicateFields } from '../domain/csv/csvFormat';
+import type { DailyRowCount } from '../domain/csv/exportParts';
+import type { StoredMatch } from '../domain/csv/importPreview';
+import type { DateRange } from '../domain/dates';
+import { normalizeText } from '../domain/text';
+import type { Transaction, TransactionFilter } from '../domain/transaction';
+import type { SqlExecutor } from './database';
+import { buildFilterCondition } from './transactionFilterSql';
+
+export type ExportRow = DuplicateFields & Pick<Transaction, 'categoryId' | 'paymentMethodId'>;
+
+/** Oldest first. */
+export function listDailyRowCounts(
+  executor: SqlExecutor,
+  filter: TransactionFilter,
+): Promise<DailyRowCount[]> {
+  const { sql, parameters } = buildFilterCondition(filter);
+  return executor.selectAll(
+    `SELECT date, count(*) AS rowCount FROM transactions WHERE ${sql} GROUP BY date ORDER BY date`,
+    parameters,
+  );
+}
+
+/** Oldest first, so that importing the rows restores their order within each day. */
+export function listExportRows(
+  executor: SqlExecutor,
+  filter: TransactionFilter,
+  range: DateRange,
+): Promise<ExportRow[]> {
+  const { sql, parameters } = buildFilterCondition({ ...filter, ...range });
+  return executor.selectAll(
+    `SELECT date, type, amount, category_id AS categoryId, payment_method_id AS paymentMethodId, note
+     FROM transactions WHERE ${sql} ORDER BY date, sequence`,
+    parameters,
+  );
+}
+
+/** One match for each of `rows`, in the same order. */
+export function listStoredMatches(
+  executor: SqlExecutor,
+  rows: readonly DuplicateFields[],
+): Promise<StoredMatch[]> {
+  const keys = rows.map(({ type, date, amount, note }) => [type, date, amount, normalizeText(note)]);
+  return executor.selectAll(
+    `SELECT
+       (SELECT count(*) FROM transactions
+        WHERE transactions.type = value ->> 0 AND date = value ->> 1 AND amount = value ->> 2
+          AND normalized_note = value ->> 3) AS duplicateCount,
+       (SELECT category_id FROM transactions
+        WHERE transactions.type = value ->> 0 AND normalized_note = value ->> 3
+          AND normalized_note <> ''
+        ORDER BY date DESC, sequence DESC LIMIT 1) AS categoryId
+     FROM json_each(?) ORDER BY key`,
+    [JSON.stringify(keys)],
+  );
+}
+
+export async function deleteUnusedCategories(
+  executor: SqlExecutor,
+  ids: readonly string[],
+): Promise<void> {
+  await executor.run(
+    `DELETE FROM categories WHERE id IN (SELECT value FROM json_each(?)) AND id NOT IN (
+       SELECT category_id FROM transactions UNION SELECT category_id FROM budget_category_limits
+       UNION SELECT category_id FROM subscriptions UNION SELECT category_id FROM recurring_rules
+       UNION SELECT category_id FROM loans)`,
+    [JSON.stringify(ids)],
+  );
+}
+
+export async function deleteUnusedPaymentMethods(
+  executor: SqlExecutor,
+  ids: readonly string[],
+): Promise<void> {
+  await executor.run(
+    `DELETE FROM payment_methods WHERE id IN (SELECT value FROM json_each(?)) AND id NOT IN (
+       SELECT payment_method_id FROM transactions UNION SELECT payment_method_id FROM subscriptions
+       UNION SELECT payment_method_id FROM recurring_rules UNION SELECT payment_method_id FROM loans)`,
+    [JSON.stringify(ids)],
+  );
+}

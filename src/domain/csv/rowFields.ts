@@ -1,0 +1,127 @@
+import { normalizeText } from '../text';
+import type { TransactionType } from '../transaction';
+import { parseAmountCell, type AmountCell } from './amountCells';
+import { isAmountRole, type ColumnMapping, type ColumnRole } from './columnRoles';
+import type { CsvTable } from './csvTable';
+import { unescapeFormula } from './csvWriter';
+import { findHeaderCurrency, findTitleCurrency } from './currencyMarks';
+import { parseDateCell, type DateReadings } from './dateCells';
+
+/** One row's cells by role, parsed as far as possible without the file's conventions. */
+export interface RowFields {
+  rowNumber: number;
+  /** The row's text when it has more cells than the header, and so cannot be trusted. */
+  misalignedText: string | null;
+  dateText: string;
+  date: DateReadings | null;
+  amountText: string;
+  amount: AmountCell | null;
+  hasDebitAndCredit: boolean;
+  typeText: string;
+  /** What the type column states. */
+  namedType: TransactionType | 'transfer' | null;
+  /** What a debit or credit column, or a CR or DR mark, states. */
+  amountType: TransactionType | null;
+  currencyMark: string | null;
+  categoryName: string;
+  paymentMethodName: string;
+  note: string;
+}
+
+const NOTE_SEPARATOR = ' · ';
+const EXPENSE_NAMES = 'expense expenses exp debit dr d withdrawal out outflow spending purchase';
+const INCOME_NAMES = 'income credit cr c deposit in inflow refund';
+const TYPES_BY_NAME = new Map<string, RowFields['namedType']>([
+  ...EXPENSE_NAMES.split(' ').map((name) => [name, 'expense'] as const),
+  ...INCOME_NAMES.split(' ').map((name) => [name, 'income'] as const),
+  ['transfer', 'transfer'],
+]);
+const TYPES_BY_ROLE: Partial<Record<ColumnRole, TransactionType>> = {
+  debit: 'expense',
+  credit: 'income',
+};
+
+function listColumnIndexes(mapping: ColumnMapping, isMatch: (role: ColumnRole | null) => boolean) {
+  return mapping.flatMap((role, index) => (isMatch(role) ? [index] : []));
+}
+
+function parseTypeCell(cell: string): RowFields['namedType'] {
+  return TYPES_BY_NAME.get(cell) ?? TYPES_BY_NAME.get(normalizeText(cell).replace(/\.$/, '')) ?? null;
+}
+
+function readText(cell = ''): string {
+  return unescapeFormula(cell).trim();
+}
+
+function joinNoteCells(cells: readonly string[], noteIndexes: readonly number[]): string {
+  const parts = noteIndexes.map((index) => readText(cells[index]));
+  return parts.filter((part, index) => part && parts.indexOf(part) === index).join(NOTE_SEPARATOR);
+}
+
+/** Detects an unquoted delimiter, which shifts cells: the amount `12,50` would be read as 12. */
+function isMisaligned(cells: readonly string[], amountIndex: number, table: CsvTable): boolean {
+  const isAmountSplit =
+    table.delimiter === ',' &&
+    (cells.length > table.expectedCellCount || table.headers[amountIndex + 1] === '') &&
+    /^\D*\d+(?:\.\d{3})*$/.test(cells[amountIndex] ?? '') &&
+    /^(?:\d{1,3}|\d{3}\.\d+)\D{0,4}$/.test(cells[amountIndex + 1] ?? '');
+  return isAmountSplit || cells.slice(table.expectedCellCount).some((cell) => cell !== '');
+}
+
+/** Some banks continue a description on the next row and leave its other cells empty. */
+function isContinuation(cells: readonly string[], mapping: ColumnMapping): boolean {
+  return cells.every((cell, index) => cell === '' || mapping[index] === 'note');
+}
+
+export function extractRowFields(
+  table: CsvTable,
+  mapping: ColumnMapping,
+  recordCurrencyCode: string,
+): RowFields[] {
+  const amountIndexes = listColumnIndexes(mapping, isAmountRole);
+  const noteIndexes = listColumnIndexes(mapping, (role) => role === 'note');
+  const headerCurrencies = table.headers.map(findHeaderCurrency);
+  const titleCurrency = findTitleCurrency(table.titleText);
+
+  function extractFields(rowNumber: number, cells: readonly string[]): RowFields {
+    const getCell = (role: ColumnRole) => cells[mapping.indexOf(role)] ?? '';
+    // The unused one of a debit and a credit column can hold "0.00" or a dash.
+    const nonZeroIndexes = amountIndexes.filter((index) => /[1-9１-９]/.test(cells[index] ?? ''));
+    const amountIndex = nonZeroIndexes[0] ?? amountIndexes.find((index) => cells[index]) ?? -1;
+    const amountText = cells[amountIndex] ?? '';
+    const amount = parseAmountCell(amountText, recordCurrencyCode);
+    const dateText = getCell('date');
+    const typeText = getCell('type');
+    return {
+      rowNumber,
+      misalignedText: isMisaligned(cells, amountIndex, table) ? cells.join(table.delimiter) : null,
+      dateText,
+      date: parseDateCell(dateText),
+      amountText,
+      amount,
+      hasDebitAndCredit: nonZeroIndexes.length > 1,
+      typeText,
+      namedType: parseTypeCell(typeText),
+      amountType: TYPES_BY_ROLE[mapping[amountIndex] ?? 'amount'] ?? amount?.markedType ?? null,
+      currencyMark:
+        getCell('currency') ||
+        (amount?.currencyMark ?? headerCurrencies[amountIndex] ?? titleCurrency ?? null),
+      categoryName: readText(getCell('category')),
+      paymentMethodName: readText(getCell('paymentMethod')),
+      note: joinNoteCells(cells, noteIndexes),
+    };
+  }
+
+  const rows: RowFields[] = [];
+  let previousRowNumber = 0;
+  for (const { rowNumber, cells } of table.rows) {
+    const previousRow = rowNumber === previousRowNumber + 1 ? rows.at(-1) : undefined;
+    if (previousRow?.date && !table.isNativeFormat && isContinuation(cells, mapping)) {
+      previousRow.note = `${previousRow.note} ${joinNoteCells(cells, noteIndexes)}`.trim();
+    } else {
+      rows.push(extractFields(rowNumber, cells));
+    }
+    previousRowNumber = rowNumber;
+  }
+  return rows;
+}

@@ -1,3 +1,0 @@
-export function useStartCsvImport(): () => void {
-  return () => undefined;
-}
