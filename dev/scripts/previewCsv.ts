@@ -22,7 +22,10 @@ const DEFAULT_PAYMENT_METHOD = BUILT_IN_PAYMENT_METHODS.find(
   ({ id }) => id === DEFAULT_PAYMENT_METHOD_ID,
 );
 
-const nodeFileReader = { getFileSize: async (path: string) => statSync(path).size, readBytes: readFile };
+const nodeFileReader = {
+  getFileSize: async (path: string) => statSync(path).size,
+  readBytes: readFile,
+};
 
 function parseOptions() {
   const { values, positionals } = parseArgs({
@@ -44,7 +47,9 @@ async function printPreview(): Promise<void> {
   const missingRole = findMissingRole(mapping);
   if (missingRole !== null) {
     const message = translate(`csv.columns.missing.${missingRole}`);
-    throw new Error(`${message}\n${translate('csv.columns.listTitle')}: ${table.headers.join(', ')}`);
+    throw new Error(
+      `${message}\n${translate('csv.columns.listTitle')}: ${table.headers.join(', ')}`,
+    );
   }
 
   const context = createNodeRecordContext(':memory:');
@@ -56,14 +61,16 @@ async function printPreview(): Promise<void> {
     throw new Error(`${title}\n${message}`);
   }
 
-  const transactions = preview.rows.map(({ date, type, amount, category, paymentMethod, note }) => ({
-    date,
-    type,
-    amount,
-    category: category.name,
-    paymentMethod: (paymentMethod ?? DEFAULT_PAYMENT_METHOD)?.name,
-    note,
-  }));
+  const transactions = preview.rows.map(
+    ({ date, type, amount, category, paymentMethod, note }) => ({
+      date,
+      type,
+      amount,
+      category: category.name,
+      paymentMethod: (paymentMethod ?? DEFAULT_PAYMENT_METHOD)?.name,
+      note,
+    }),
+  );
   const invalidRows = preview.invalidRows.map((row) => ({
     rowNumber: row.rowNumber,
     reason: describeInvalidRow(translate, row, currency),

@@ -40,7 +40,12 @@ export function listStoredMatches(
   executor: SqlExecutor,
   rows: readonly DuplicateFields[],
 ): Promise<StoredMatch[]> {
-  const keys = rows.map(({ type, date, amount, note }) => [type, date, amount, normalizeText(note)]);
+  const keys = rows.map(({ type, date, amount, note }) => [
+    type,
+    date,
+    amount,
+    normalizeText(note),
+  ]);
   return executor.selectAll(
     `SELECT
        (SELECT count(*) FROM transactions

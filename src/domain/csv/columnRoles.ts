@@ -60,7 +60,9 @@ const FOREIGN_CURRENCY_HEADER_PATTERN = /original|foreign|local/i;
 /** Drops case, spacing, punctuation, a currency and a date pattern: "Amount (EUR)" is "amount". */
 function getHeaderKey(header: string): string {
   const currencyMark = findHeaderCurrency(header);
-  const text = currencyMark ? header.replace(`in ${currencyMark}`, '').replace(currencyMark, '') : header;
+  const text = currencyMark
+    ? header.replace(`in ${currencyMark}`, '').replace(currencyMark, '')
+    : header;
   return normalizeText(text)
     .replace(/\([dmy\W]+\)$/, '')
     .replace(/[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]/g, '');

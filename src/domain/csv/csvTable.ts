@@ -74,14 +74,18 @@ function findHeaderIndex(sample: CsvRecord[]): number {
   if (knownIndex !== -1) return knownIndex;
 
   // An unknown header is the last row of text above the fullest row that has a date.
-  const dataCellCounts = sample.map((record) => (hasDateCell(record) ? countFilledCells(record) : 0));
+  const dataCellCounts = sample.map((record) =>
+    hasDateCell(record) ? countFilledCells(record) : 0,
+  );
   const maxCellCount = Math.max(...dataCellCounts);
   if (maxCellCount === 0) return 0;
   return sample
     .slice(0, dataCellCounts.indexOf(maxCellCount))
     .map(
       (record) =>
-        countFilledCells(record) > maxCellCount / 2 && !hasDateCell(record) && !hasNumberCell(record),
+        countFilledCells(record) > maxCellCount / 2 &&
+        !hasDateCell(record) &&
+        !hasNumberCell(record),
     )
     .lastIndexOf(true);
 }

@@ -15,7 +15,9 @@ export function isMarkOfCurrency(mark: string, code: string): boolean {
   const symbol = findCurrency(code)?.symbol.toUpperCase() ?? code;
   if (text === code || text === symbol) return true;
   if (text === '$') return symbol.endsWith('$');
-  return QUALIFIED_DOLLAR_PATTERN.test(text) && symbol === '$' && code.startsWith(text.slice(0, -1));
+  return (
+    QUALIFIED_DOLLAR_PATTERN.test(text) && symbol === '$' && code.startsWith(text.slice(0, -1))
+  );
 }
 
 /** A single letter counts only as the symbol of `recordCurrencyCode`: "5k" is not 5 kyats. */

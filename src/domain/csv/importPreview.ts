@@ -85,7 +85,12 @@ function createPaymentMethodResolver({ paymentMethods, generateId }: PlanningCon
   return (name: string) => {
     if (name === '') return null;
     const key = normalizeText(name);
-    const method = methodsByName.get(key) ?? { id: generateId(), name, isBuiltIn: false, isNew: true };
+    const method = methodsByName.get(key) ?? {
+      id: generateId(),
+      name,
+      isBuiltIn: false,
+      isNew: true,
+    };
     methodsByName.set(key, method);
     return method;
   };

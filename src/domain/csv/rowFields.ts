@@ -46,7 +46,9 @@ function listColumnIndexes(mapping: ColumnMapping, isMatch: (role: ColumnRole | 
 }
 
 function parseTypeCell(cell: string): RowFields['namedType'] {
-  return TYPES_BY_NAME.get(cell) ?? TYPES_BY_NAME.get(normalizeText(cell).replace(/\.$/, '')) ?? null;
+  return (
+    TYPES_BY_NAME.get(cell) ?? TYPES_BY_NAME.get(normalizeText(cell).replace(/\.$/, '')) ?? null
+  );
 }
 
 function readText(cell = ''): string {

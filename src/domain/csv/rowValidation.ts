@@ -37,8 +37,13 @@ export interface RowRules extends FileConventions {
 
 type RowProblem = Omit<InvalidRow, 'rowNumber'>;
 
+// A spreadsheet's day count is not converted, because the file does not say from which epoch it runs.
+const DATE_SERIAL_PATTERN = /^\d{5}(?:[.,]\d+)?$/;
+
 function readDate({ date, dateText: value }: RowFields, rules: RowRules): LocalDate | RowProblem {
-  if (date === null) return { reason: value === '' ? 'dateMissing' : 'dateInvalid', value };
+  if (value === '') return { reason: 'dateMissing', value };
+  if (date === null)
+    return { reason: DATE_SERIAL_PATTERN.test(value) ? 'dateSerial' : 'dateInvalid', value };
   const localDate = date[rules.dateOrder];
   if (localDate === null) return { reason: 'dateOrder', value };
   const isInRange = validateTransactionDate(localDate, rules.latestDate) === null;
@@ -48,7 +53,8 @@ function readDate({ date, dateText: value }: RowFields, rules: RowRules): LocalD
 function readAmount(row: RowFields, rules: RowRules): number | RowProblem {
   const value = row.amountText;
   if (row.hasDebitAndCredit) return { reason: 'debitAndCredit', value };
-  if (row.amount === null) return { reason: value === '' ? 'amountMissing' : 'amountInvalid', value };
+  if (row.amount === null)
+    return { reason: value === '' ? 'amountMissing' : 'amountInvalid', value };
   const decimalText = row.amount.readings[rules.decimalSeparator];
   if (decimalText === null) return { reason: 'amountSeparator', value };
 
@@ -62,7 +68,8 @@ function readType(row: RowFields, rules: RowRules): TransactionType | RowProblem
   const isNegative = row.amount?.sign === '-';
   const type = getStatedType(row);
   if (type === null) {
-    if (rules.sign.isSignMeaningful) return isNegative === rules.isSignFlipped ? 'income' : 'expense';
+    if (rules.sign.isSignMeaningful)
+      return isNegative === rules.isSignFlipped ? 'income' : 'expense';
     return { reason: row.typeText === '' ? 'typeMissing' : 'typeInvalid', value: row.typeText };
   }
   const isConsistent =

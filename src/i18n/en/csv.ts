@@ -33,8 +33,10 @@ export const csv = {
       'No columns were found in this file. Open it in a spreadsheet, save it as “CSV UTF-8” and import that copy.',
     unclosedQuote:
       'A quotation mark in row {{rowNumber}} is not closed properly. Close or remove it, then import the file again.',
-    tooManyRows: 'This file has more than {{maxRowCount, number}} rows. Split it into smaller files.',
-    tooManyColumns: 'This file has more than {{maxColumnCount}} columns. Remove those you don’t need.',
+    tooManyRows:
+      'This file has more than {{maxRowCount, number}} rows. Split it into smaller files.',
+    tooManyColumns:
+      'This file has more than {{maxColumnCount}} columns. Remove those you don’t need.',
   },
   columns: {
     title: 'Match columns',
@@ -97,11 +99,14 @@ export const csv = {
     noReading: 'That row is skipped',
   },
   reasons: {
-    extraCells: 'More cells than the header in “{{value}}”. Put quotes around any that has a comma.',
+    extraCells:
+      'More cells than the header in “{{value}}”. Put quotes around any that has a comma.',
     transfer: '“{{value}}” is a move between your own accounts.',
     otherCurrency: 'The amount is in {{value}}.',
     dateMissing: 'The date is missing.',
     dateInvalid: '“{{value}}” is not a valid date.',
+    dateSerial:
+      '“{{value}}” is a number, not a date. Format the column as dates and save it again.',
     dateOrder: '“{{value}}” has the day and month in a different order from the other rows.',
     dateOutOfRange: '“{{value}}” is before 1900 or more than one year ahead.',
     amountMissing: 'The amount is missing.',
@@ -127,11 +132,13 @@ export const csv = {
       invalid: 'Every row could be read.',
       duplicate: 'None of these rows is in your records yet.',
     },
-    invalidHint: 'These rows are skipped. Fix them and import the file again: nothing is added twice.',
+    invalidHint:
+      'These rows are skipped. Fix them and import the file again: nothing is added twice.',
     includeDuplicates: 'Import duplicates too',
     includeDuplicatesDescription_one: '{{count}} row is already in your records',
     includeDuplicatesDescription_other: '{{count, number}} rows are already in your records',
-    signWarning: 'Most of these rows read as income. If this is a card statement, they may be purchases.',
+    signWarning:
+      'Most of these rows read as income. If this is a card statement, they may be purchases.',
     shortened_one: 'A long note or name in {{count}} row is shortened to fit.',
     shortened_other: 'Long notes or names in {{count, number}} rows are shortened to fit.',
     paymentMethodDescription_one: 'For {{count}} row without one',

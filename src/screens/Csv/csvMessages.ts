@@ -6,7 +6,11 @@ import type { Translate } from '../../i18n/i18n';
 
 const MAX_VALUE_LENGTH = 60;
 
-export function describeInvalidRow(t: Translate, row: InvalidRow, currency: RecordCurrency): string {
+export function describeInvalidRow(
+  t: Translate,
+  row: InvalidRow,
+  currency: RecordCurrency,
+): string {
   return t(`csv.reasons.${row.reason}`, {
     value: shortenText(row.value, MAX_VALUE_LENGTH),
     currencyCode: currency.code,

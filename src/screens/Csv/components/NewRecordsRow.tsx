@@ -4,7 +4,10 @@ import { useTranslate } from '../../../i18n/useTranslate';
 import { useAppTheme } from '../../../theme/appTheme';
 
 const MAX_LISTED_NAME_COUNT = 20;
-const RECORD_ICONS = { newCategories: 'pricetag-outline', newPaymentMethods: 'card-outline' } as const;
+const RECORD_ICONS = {
+  newCategories: 'pricetag-outline',
+  newPaymentMethods: 'card-outline',
+} as const;
 
 interface NewRecordsRowProps {
   kind: keyof typeof RECORD_ICONS;
@@ -20,7 +23,9 @@ export function NewRecordsRow({ kind, records }: NewRecordsRowProps) {
   return (
     <ListRow
       title={t(`csv.preview.${kind}`, { count: records.length })}
-      subtitle={unlistedCount > 0 ? t('csv.preview.moreNames', { names, count: unlistedCount }) : names}
+      subtitle={
+        unlistedCount > 0 ? t('csv.preview.moreNames', { names, count: unlistedCount }) : names
+      }
       isSubtitleMultiline
       leading={<IconTile name={RECORD_ICONS[kind]} color={colors.accent} />}
     />

@@ -66,7 +66,11 @@ export function QuestionStep({ question, onAnswer, onEditColumns }: QuestionStep
         />
       }
     >
-      <StepHeading icon={QUESTION_ICONS[question.kind]} color={colors.accent} {...describeQuestion(t, question, currency)} />
+      <StepHeading
+        icon={QUESTION_ICONS[question.kind]}
+        color={colors.accent}
+        {...describeQuestion(t, question, currency)}
+      />
       <View role="radiogroup">
         <ListCard>
           {question.choices.map((choice) => (

@@ -79,11 +79,18 @@ export function SummaryStep({ importedIds, selection, fileName }: SummaryStepPro
         </>
       }
     >
-      <StepHeading icon="checkmark-outline" color={colors.success} title={t('csv.summary.title', { count: importedIds.transactionIds.length })} message={skippedTexts.filter(Boolean).join(' · ') || t('csv.summary.nothingSkipped')} />
+      <StepHeading
+        icon="checkmark-outline"
+        color={colors.success}
+        title={t('csv.summary.title', { count: importedIds.transactionIds.length })}
+        message={skippedTexts.filter(Boolean).join(' · ') || t('csv.summary.nothingSkipped')}
+      />
       <ImportTotalsCard fileName={fileName} summary={selection.summary} />
       {newCategories.length + newPaymentMethods.length > 0 && (
         <ListCard>
-          {newCategories.length > 0 && <NewRecordsRow kind="newCategories" records={newCategories} />}
+          {newCategories.length > 0 && (
+            <NewRecordsRow kind="newCategories" records={newCategories} />
+          )}
           {newPaymentMethods.length > 0 && (
             <NewRecordsRow kind="newPaymentMethods" records={newPaymentMethods} />
           )}
