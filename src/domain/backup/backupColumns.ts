@@ -1,0 +1,137 @@
+import {
+  allowNull,
+  isColor,
+  isComputedDate,
+  isCurrencyCode,
+  isDate,
+  isIconName,
+  isId,
+  isInteger,
+  isMonth,
+  isName,
+  isNumber,
+  isReceiptNameList,
+  isSequence,
+  isText,
+  isTimestamp,
+  type FieldValidator,
+} from './fieldValidators';
+
+/**
+ * Every table and column in a backup, with the type and format of its values. Ranges, enumerations,
+ * unique keys and references are the schema's constraints, which SQLite checks during a restore.
+ * A change here needs an entry in `DOCUMENT_MIGRATIONS`.
+ */
+export const BACKUP_COLUMNS = {
+  record_currency: { id: isInteger, code: isCurrencyCode, decimal_count: isInteger },
+  categories: {
+    id: isId,
+    name: isName,
+    type: isText,
+    icon: isIconName,
+    color: isColor,
+    is_built_in: isInteger,
+  },
+  payment_methods: { id: isId, name: isName, is_built_in: isInteger },
+  budgets: { id: isId, month: isMonth, total_limit_amount: isInteger },
+  budget_category_limits: { budget_id: isId, category_id: isId, limit_amount: isInteger },
+  subscriptions: {
+    id: isId,
+    name: isName,
+    amount: isInteger,
+    cycle: isText,
+    anchor_date: isDate,
+    next_due_date: isComputedDate,
+    last_paid_date: allowNull(isDate),
+    reminder_days: isInteger,
+    category_id: isId,
+    payment_method_id: isId,
+    should_create_expense: isInteger,
+    is_active: isInteger,
+  },
+  recurring_rules: {
+    id: isId,
+    type: isText,
+    amount: isInteger,
+    category_id: isId,
+    payment_method_id: isId,
+    note: isText,
+    frequency: isText,
+    start_date: isDate,
+    end_date: allowNull(isDate),
+    next_run_date: isComputedDate,
+    last_run_date: allowNull(isDate),
+    is_active: isInteger,
+  },
+  loans: {
+    id: isId,
+    name: isName,
+    principal_amount: isInteger,
+    annual_rate_percent: isNumber,
+    installment_amount: isInteger,
+    start_date: isDate,
+    month_count: isInteger,
+    paid_installment_count: isInteger,
+    category_id: isId,
+    payment_method_id: isId,
+    is_counted_in_net_worth: isInteger,
+  },
+  loan_payments: {
+    loan_id: isId,
+    installment_number: isInteger,
+    paid_date: isDate,
+    transaction_id: allowNull(isId),
+  },
+  transactions: {
+    sequence: isSequence,
+    id: isId,
+    type: isText,
+    amount: isInteger,
+    category_id: isId,
+    payment_method_id: isId,
+    date: isDate,
+    note: isText,
+    receipt_paths: isReceiptNameList,
+    recurring_id: allowNull(isId),
+    subscription_id: allowNull(isId),
+    loan_id: allowNull(isId),
+    created_at: isTimestamp,
+    updated_at: isTimestamp,
+  },
+  emergency_funds: {
+    id: isInteger,
+    essential_monthly_amount: isInteger,
+    coverage_month_count: isInteger,
+    saved_amount: isInteger,
+    planned_monthly_amount: isInteger,
+  },
+  emergency_fund_contributions: { id: isId, date: isDate, amount: isInteger },
+  goals: {
+    id: isId,
+    name: isName,
+    icon: isIconName,
+    color: isColor,
+    target_amount: isInteger,
+    saved_amount: isInteger,
+    deadline_date: allowNull(isDate),
+    achieved_at: allowNull(isTimestamp),
+  },
+  goal_contributions: { id: isId, goal_id: isId, date: isDate, amount: isInteger },
+  net_worth_items: {
+    id: isId,
+    type: isText,
+    name: isName,
+    kind: isId,
+    value_amount: isInteger,
+    updated_at: isTimestamp,
+  },
+  net_worth_snapshots: { month: isMonth, asset_amount: isInteger, liability_amount: isInteger },
+} satisfies Record<string, Record<string, FieldValidator>>;
+
+export type BackupTableName = keyof typeof BACKUP_COLUMNS;
+
+export const BACKUP_TABLE_NAMES = Object.keys(BACKUP_COLUMNS) as BackupTableName[];
+
+export function listBackupColumnNames(tableName: BackupTableName): string[] {
+  return Object.keys(BACKUP_COLUMNS[tableName]);
+}
