@@ -1,6 +1,10 @@
-import type { BackupAdapters } from '../../src/adapters/backup/backupAdapters';
+import Constants from 'expo-constants';
 
-/** The development server's address and the test login, for a phone. */
-export function createDevBackupAdapters(_deviceAdapters: BackupAdapters): Partial<BackupAdapters> {
-  return {};
+import type { BackupAdapters } from '../../src/adapters/backup/backupAdapters';
+import { createDevDriveBackup } from './testLogin';
+
+/** The development server and the test login, unless the environment configures real ones. */
+export function createDevBackupAdapters(deviceAdapters: BackupAdapters): Partial<BackupAdapters> {
+  const hostname = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
+  return { driveBackup: deviceAdapters.driveBackup ?? createDevDriveBackup(hostname) };
 }

@@ -32,7 +32,9 @@ export async function serializeTables(executor: SqlExecutor): Promise<string> {
       `SELECT json_group_array(json_array(${columnNames.join(', ')})) AS json
        FROM (SELECT * FROM ${tableName} ORDER BY rowid)`,
     );
-    members.push(`"${tableName}":{"columns":${JSON.stringify(columnNames)},"rows":${result?.json}}`);
+    members.push(
+      `"${tableName}":{"columns":${JSON.stringify(columnNames)},"rows":${result?.json}}`,
+    );
   }
   return `{${members.join(',')}}`;
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { createLedger, LedgerContext } from '../components/hooks/useLedger';
+import { createLedger, LedgerContext, useLedger } from '../components/hooks/useLedger';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import type { ErrorDescriptor } from '../domain/appError';
 import { RootNavigator } from '../navigation/RootNavigator';
@@ -19,28 +19,22 @@ export function DatabaseGate() {
   const { languageTag } = useServiceContext().deviceInfo;
   const isDatabaseCorrupt = useAppSelector((state) => state.session.isDatabaseCorrupt);
   const openQuery = useOpenDatabaseQuery();
-  const { data: metadata, error: metadataError } = useGetLedgerMetadataQuery(undefined, {
+  const { currentData: metadata, error: metadataError } = useGetLedgerMetadataQuery(undefined, {
     skip: !openQuery.isSuccess,
   });
   const ledger = useMemo(
     () => metadata && createLedger(metadata, languageTag),
     [languageTag, metadata],
   );
+  const defaultLedger = useLedger();
   useTodayRefresh();
 
   const error = isDatabaseCorrupt ? CORRUPTION_ERROR : (openQuery.error ?? metadataError);
-  if (error) {
-    return (
-      <OverlayHost>
-        <RecoveryScreen error={error} />
-      </OverlayHost>
-    );
-  }
-  if (!ledger) return null;
+  // One host serves both branches, so that the snackbar of a recovery outlives its screen.
   return (
-    <LedgerContext value={ledger}>
+    <LedgerContext value={ledger ?? defaultLedger}>
       <OverlayHost>
-        <RootNavigator />
+        {error ? <RecoveryScreen error={error} /> : ledger && <RootNavigator />}
       </OverlayHost>
     </LedgerContext>
   );

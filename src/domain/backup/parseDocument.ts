@@ -132,5 +132,11 @@ export function parseDocument(text: string, receiptNames: readonly string[]): Ba
   const settings = parseSettings(document.settings);
   const tables = parseTables(document.tables);
   assertReceiptsMatch(tables, [...receiptNames, ...missingReceiptNames]);
-  return { schemaVersion: document.schemaVersion, createdAt, settings, missingReceiptNames, tables };
+  return {
+    schemaVersion: document.schemaVersion,
+    createdAt,
+    settings,
+    missingReceiptNames,
+    tables,
+  };
 }

@@ -1,3 +1,19 @@
+import { Button } from '../../components/Button';
+import { useTranslate } from '../../i18n/useTranslate';
+import { useRestore } from './hooks/useRestore';
+
 export function RestoreFromFileButton() {
-  return null;
+  const t = useTranslate();
+  const { restoreFromFile, progressDialog } = useRestore();
+  return (
+    <>
+      <Button
+        variant="text"
+        isCompact
+        label={t('backup.restore.button')}
+        onPress={restoreFromFile}
+      />
+      {progressDialog}
+    </>
+  );
 }

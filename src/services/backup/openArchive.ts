@@ -35,7 +35,10 @@ async function extractDocument({ fileStorage, zipArchiver }: FileContext, archiv
 }
 
 /** Checks the size and the entries, extracts into the cache, and validates the document. */
-export async function openArchive(context: FileContext, archiveUri: string): Promise<OpenedArchive> {
+export async function openArchive(
+  context: FileContext,
+  archiveUri: string,
+): Promise<OpenedArchive> {
   assertArchiveSize((await context.fileStorage.getFileSize(archiveUri)) ?? 0);
   const entries = await context.zipArchiver.listEntries(archiveUri).catch((error: unknown) => {
     throw new AppError('backup.errors.notABackup', `central directory is unreadable: ${error}`);

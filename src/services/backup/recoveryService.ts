@@ -12,8 +12,13 @@ type RecoveryContext = ArchiveContext & Pick<ServiceContext, 'databaseFile' | 'o
 const DATABASE_MIME_TYPE = 'application/octet-stream';
 
 /** Closing checkpoints the write-ahead log into the file. A damaged file can fail to close. */
-export async function releaseDatabase({ database }: Pick<ServiceContext, 'database'>) {
+async function releaseDatabase({ database }: Pick<ServiceContext, 'database'>) {
   await database.close().catch(() => undefined);
+}
+
+export async function reopenDatabase(context: Pick<ServiceContext, 'database'>): Promise<void> {
+  await releaseDatabase(context);
+  await openDatabase(context.database);
 }
 
 export async function shareDatabaseFile(
