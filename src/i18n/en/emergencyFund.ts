@@ -1,1 +1,50 @@
-export const emergencyFund = {};
+export const emergencyFund = {
+  edit: 'Edit emergency fund',
+  status: { low: 'Low', building: 'Building', secure: 'Secure' },
+  empty: {
+    title: 'Build your safety net',
+    message: 'Work out how much would carry you through a few months without income.',
+    action: 'Set up my fund',
+  },
+  coverage: {
+    title: 'Months covered now',
+    months_one: '{{months}} month',
+    months_other: '{{months}} months',
+    plan_one: 'Aiming for {{count}} month at {{amount}}',
+    plan_other: 'Aiming for {{count}} months at {{amount}} each',
+  },
+  progress: {
+    saved: 'Saved so far',
+    funded: 'funded',
+    ofTarget: 'of {{target}} target',
+  },
+  plan: {
+    stillToSave: 'Still to save',
+    plannedMonthly: 'Each month',
+    monthsToTarget: 'Months to target',
+    monthCount: '{{count, number}}',
+    unknown: '—',
+    targetMonth: 'At this pace you will be fully covered by {{month}}.',
+    noTargetMonth: 'Raise your monthly contribution to see when you will get there.',
+    reached: 'Fully covered. You are ready for the unexpected.',
+  },
+  form: {
+    essentialMonthly: 'Essential monthly expenses',
+    essentialHint: 'Rent, bills, food and anything else you could not do without.',
+    useAverage: 'Use my average: {{amount}}',
+    coverageMonths: 'Months to cover',
+    coverageHint: 'Three to six months suits most people.',
+    coverageInvalid: 'Enter a whole number from 1 to 24.',
+    monthUnit: 'months',
+    currentSaved: 'Current savings',
+    plannedMonthly: 'Planned monthly contribution',
+    target: 'Your target',
+    save: 'Save fund',
+    saved: 'Emergency fund saved',
+  },
+  delete: {
+    confirmTitle: 'Delete your emergency fund?',
+    confirmMessage: 'Its target and history will be removed. This cannot be undone.',
+    done: 'Emergency fund deleted',
+  },
+};

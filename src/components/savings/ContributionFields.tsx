@@ -1,0 +1,74 @@
+import { calculateSavingsProgress, validateContribution } from '../../domain/contribution';
+import { useTranslate } from '../../i18n/useTranslate';
+import { Amount } from '../Amount';
+import { Card } from '../Card';
+import { Chip, ChipScroller } from '../Chip';
+import { useFormField } from '../forms/FieldFrame';
+import { AmountField } from '../forms/TextField';
+import { useAmountText, useMoney } from '../hooks/useMoney';
+import { ProgressBar } from '../ProgressBar';
+import { Stat, StatRow } from '../Stat';
+import { Text } from '../Text';
+import type { SavingsAccount } from './savingsAccount';
+
+interface ContributionFieldsProps {
+  account: SavingsAccount;
+  /** 1 for a contribution, -1 for a withdrawal. */
+  sign: number;
+}
+
+function listShortcuts({ account: { progress, monthlyAmount }, sign }: ContributionFieldsProps) {
+  const shortcuts =
+    sign < 0
+      ? ([{ name: 'everything', amount: progress.saved }] as const)
+      : ([
+          { name: 'monthly', amount: monthlyAmount ?? 0 },
+          { name: 'remaining', amount: progress.remaining },
+        ] as const);
+  return shortcuts.filter(
+    ({ amount }) => validateContribution(progress.saved, sign * amount) === null,
+  );
+}
+
+/** Edits the Formik field `amount` and previews its effect. */
+export function ContributionFields(props: ContributionFieldsProps) {
+  const t = useTranslate();
+  const money = useMoney();
+  const { formatAmountText, tryParseAmountText } = useAmountText();
+  const { value, setValue } = useFormField<string>('amount');
+  const { saved, target } = props.account.progress;
+  const typedAmount = tryParseAmountText(value) ?? 0;
+  const preview = calculateSavingsProgress(Math.max(0, saved + props.sign * typedAmount), target);
+  const shortcuts = listShortcuts(props);
+  return (
+    <>
+      <AmountField name="amount" label={t('common.amount')} />
+      {shortcuts.length > 0 && (
+        <ChipScroller>
+          {shortcuts.map(({ name, amount }) => (
+            <Chip
+              key={name}
+              label={t(`goals.contributions.${name}Shortcut`, { amount: money.format(amount) })}
+              isSelected={amount === typedAmount}
+              onPress={() => setValue(formatAmountText(amount))}
+            />
+          ))}
+        </ChipScroller>
+      )}
+      <Card>
+        <StatRow>
+          <Stat label={t('goals.contributions.savedNow')}>
+            <Amount amount={saved} />
+          </Stat>
+          <Stat label={t('goals.contributions.savedAfter', { percent: preview.percent })}>
+            <Amount amount={preview.saved} />
+          </Stat>
+        </StatRow>
+        <ProgressBar ratio={preview.saved / target} color={props.account.color} />
+        <Text variant="caption" color="textMuted">
+          {t('goals.contributions.noTransaction')}
+        </Text>
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import { listMonthlyBalances, type Contribution } from '../../domain/contribution';
+import { useTranslate } from '../../i18n/useTranslate';
+import { useToday } from '../../store/hooks';
+import { useAppTheme } from '../../theme/appTheme';
+import { Amount } from '../Amount';
+import { Card, ListCard } from '../Card';
+import { TrendChart } from '../charts/TrendChart';
+import { useDates } from '../hooks/useDates';
+import { useMoney } from '../hooks/useMoney';
+import { useWriteAction } from '../hooks/useWriteAction';
+import { IconTile } from '../Icon';
+import { ListRow } from '../ListRow';
+import { useConfirm } from '../overlays/ConfirmProvider';
+import { PagedListCard } from '../PagedListCard';
+import { SectionLabel } from '../SectionLabel';
+import type { SavingsAccount } from './savingsAccount';
+
+const PAGE_SIZE = 10;
+
+interface ContributionHistoryProps {
+  account: SavingsAccount;
+  /** Newest first. */
+  contributions: Contribution[];
+}
+
+function BalanceChart({ account, contributions }: ContributionHistoryProps) {
+  const t = useTranslate();
+  const { formatMonth } = useDates();
+  const balances = listMonthlyBalances(account.progress.saved, contributions, useToday());
+  if (balances.length < 2) return null;
+
+  const title = t('goals.contributions.chartTitle');
+  const points = balances.map(({ month, amount }) => ({
+    label: formatMonth(month, 'name'),
+    axisLabel: formatMonth(month, 'short'),
+    amount,
+  }));
+  return (
+    <>
+      <SectionLabel title={title} />
+      <Card>
+        <TrendChart title={title} points={points} color={account.color} height={140} />
+      </Card>
+    </>
+  );
+}
+
+/** A tap offers to remove the entry. */
+function ContributionRow(props: { account: SavingsAccount; contribution: Contribution }) {
+  const t = useTranslate();
+  const { colors } = useAppTheme();
+  const money = useMoney();
+  const confirm = useConfirm();
+  const runWrite = useWriteAction();
+  const { formatDay, formatShortDate } = useDates();
+  const { id, date, amount } = props.contribution;
+
+  async function confirmAndDelete() {
+    const isConfirmed = await confirm({
+      title: t('goals.contributions.removeTitle'),
+      message: t('goals.contributions.removeMessage', {
+        amount: money.format(amount),
+        date: formatShortDate(date),
+      }),
+      confirmLabel: t('goals.contributions.remove'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return false;
+    await props.account.deleteContribution(id);
+    return { text: t('goals.contributions.removed') };
+  }
+
+  return (
+    <ListRow
+      accessibilityHint={t('goals.contributions.removeHint')}
+      title={t(`goals.contributions.${amount > 0 ? 'add' : 'withdraw'}.row`)}
+      subtitle={formatDay(date)}
+      leading={
+        amount > 0 ? (
+          <IconTile name="add" color={colors.successFill} />
+        ) : (
+          <IconTile name="remove" color={colors.neutralFill} />
+        )
+      }
+      trailing={<Amount amount={amount} isSigned />}
+      onPress={() => runWrite(confirmAndDelete)}
+    />
+  );
+}
+
+/** The saved amount by month, then every contribution and withdrawal. */
+export function ContributionHistory({ account, contributions }: ContributionHistoryProps) {
+  const t = useTranslate();
+  const { colors } = useAppTheme();
+  return (
+    <>
+      <BalanceChart account={account} contributions={contributions} />
+      <SectionLabel title={t('goals.contributions.historyTitle')} />
+      {contributions.length === 0 ? (
+        <ListCard>
+          <ListRow
+            title={t('goals.contributions.emptyTitle')}
+            subtitle={t('goals.contributions.emptyMessage')}
+            isSubtitleMultiline
+            leading={<IconTile name="time-outline" color={colors.neutralFill} />}
+          />
+        </ListCard>
+      ) : (
+        <PagedListCard
+          items={contributions}
+          pageSize={PAGE_SIZE}
+          renderItem={(contribution) => (
+            <ContributionRow key={contribution.id} account={account} contribution={contribution} />
+          )}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import {
+  countMonthsBetween,
+  getMonth,
+  listMonthsEndingAt,
+  type LocalDate,
+  type Month,
+} from './dates';
+import { LIMITS } from './limits';
+import { sumAmounts } from './money';
+import { calculateProgressPercent } from './progress';
+import { validateAmount, type ValidationResult } from './validation';
+
+const MAX_CHART_MONTH_COUNT = 6;
+
+/** A change to the saved amount of a goal or the emergency fund. It creates no transaction. */
+export interface Contribution {
+  id: string;
+  date: LocalDate;
+  /** Negative for a withdrawal. */
+  amount: number;
+}
+
+export type ContributionDirection = 'add' | 'withdraw';
+
+export interface SavingsProgress {
+  saved: number;
+  target: number;
+  /** 0 once the target is reached. */
+  remaining: number;
+  /** Rounded down and at most 100, so 100 means that the target is reached. */
+  percent: number;
+}
+
+export function calculateSavingsProgress(saved: number, target: number): SavingsProgress {
+  const remaining = Math.max(0, target - saved);
+  const percent = Math.min(100, calculateProgressPercent(saved, target));
+  return { saved, target, remaining, percent };
+}
+
+export function validateSavedAmount(saved: number): ValidationResult {
+  if (saved < 0) return 'goals.contributions.exceedsSaved';
+  if (saved > LIMITS.maxAmount) return 'goals.contributions.totalTooLarge';
+  return validateAmount(saved, { isZeroAllowed: true });
+}
+
+/** `amount` is negative for a withdrawal. */
+export function validateContribution(saved: number, amount: number): ValidationResult {
+  return validateAmount(Math.abs(amount)) ?? validateSavedAmount(saved + amount);
+}
+
+/** The saved amount at the end of each recent month, from the first contribution's month on. */
+export function listMonthlyBalances(
+  saved: number,
+  contributions: readonly Contribution[],
+  today: LocalDate,
+): { month: Month; amount: number }[] {
+  const firstDate = contributions.reduce((min, { date }) => (date < min ? date : min), today);
+  const monthCount = Math.min(MAX_CHART_MONTH_COUNT, countMonthsBetween(firstDate, today) + 1);
+  return listMonthsEndingAt(getMonth(today), monthCount).map((month) => {
+    const laterContributions = contributions.filter(({ date }) => getMonth(date) > month);
+    return { month, amount: saved - sumAmounts(laterContributions, ({ amount }) => amount) };
+  });
+}

@@ -1,0 +1,89 @@
+import { View } from 'react-native';
+
+import { Amount } from '../../../components/Amount';
+import { Badge } from '../../../components/Badge';
+import { Card, Divider } from '../../../components/Card';
+import { useDates } from '../../../components/hooks/useDates';
+import { useMoney } from '../../../components/hooks/useMoney';
+import { ProgressRing } from '../../../components/ProgressRing';
+import { Stat, StatRow } from '../../../components/Stat';
+import { Text } from '../../../components/Text';
+import {
+  findTargetMonth,
+  type EmergencyFund,
+  type EmergencyFundProgress,
+} from '../../../domain/emergencyFund';
+import { useTranslate } from '../../../i18n/useTranslate';
+import { useToday } from '../../../store/hooks';
+import { useAppTheme } from '../../../theme/appTheme';
+import { STATUS_APPEARANCE } from './statusAppearance';
+
+export function MonthsToTargetStat({ monthsToTarget }: { monthsToTarget: number | null }) {
+  const t = useTranslate();
+  return (
+    <Stat label={t('emergencyFund.plan.monthsToTarget')}>
+      {monthsToTarget === null
+        ? t('emergencyFund.plan.unknown')
+        : t('emergencyFund.plan.monthCount', { count: monthsToTarget })}
+    </Stat>
+  );
+}
+
+function useOutlookText({ status, monthsToTarget }: EmergencyFundProgress): string {
+  const t = useTranslate();
+  const today = useToday();
+  const { formatMonth } = useDates();
+  if (status === 'secure') return t('emergencyFund.plan.reached');
+  const targetMonth = monthsToTarget === null ? null : findTargetMonth(monthsToTarget, today);
+  return targetMonth === null
+    ? t('emergencyFund.plan.noTargetMonth')
+    : t('emergencyFund.plan.targetMonth', { month: formatMonth(targetMonth) });
+}
+
+export function FundProgressCard(props: { fund: EmergencyFund; progress: EmergencyFundProgress }) {
+  const t = useTranslate();
+  const { tw } = useAppTheme();
+  const money = useMoney();
+  const outlookText = useOutlookText(props.progress);
+  const { saved, target, remaining, percent, status, monthsToTarget } = props.progress;
+  const { tone, icon, color } = STATUS_APPEARANCE[status];
+  return (
+    <Card>
+      <View style={tw`flex-row items-center gap-4`}>
+        <ProgressRing
+          ratio={saved / target}
+          color={color}
+          label={t('goals.progressLabel', { percent })}
+        >
+          <Text variant="title">{t('common.percent', { percent })}</Text>
+          <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1.3}>
+            {t('emergencyFund.progress.funded')}
+          </Text>
+        </ProgressRing>
+        <View style={tw`flex-1 items-start`}>
+          <Text variant="caption" color="textMuted">
+            {t('emergencyFund.progress.saved')}
+          </Text>
+          <Amount amount={saved} variant="heading" maxWidthRatio={0.42} />
+          <Text variant="caption" color="textMuted" style={tw`mb-1.5`}>
+            {t('emergencyFund.progress.ofTarget', { target: money.format(target) })}
+          </Text>
+          <Badge label={t(`emergencyFund.status.${status}`)} tone={tone} icon={icon} />
+        </View>
+      </View>
+      <Divider />
+      <StatRow>
+        <Stat label={t('emergencyFund.plan.stillToSave')}>
+          <Amount amount={remaining} />
+        </Stat>
+        <Stat label={t('emergencyFund.plan.plannedMonthly')}>
+          <Amount amount={props.fund.plannedMonthly} />
+        </Stat>
+        <MonthsToTargetStat monthsToTarget={monthsToTarget} />
+      </StatRow>
+      <Text variant="caption" color="textMuted">
+        {outlookText}
+      </Text>
+    </Card>
+  );
+}
