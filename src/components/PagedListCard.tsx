@@ -26,7 +26,7 @@ export function PagedListCard<Item>({
       {visibleItems.length < items.length && (
         <Button
           variant="text"
-          label={t('budgets.showMore')}
+          label={t('common.showMore')}
           onPress={() => setPageCount(pageCount + 1)}
         />
       )}

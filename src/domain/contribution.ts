@@ -1,10 +1,4 @@
-import {
-  countMonthsBetween,
-  getMonth,
-  listMonthsEndingAt,
-  type LocalDate,
-  type Month,
-} from './dates';
+import { countMonthsBetween, getMonth, listMonthsEndingAt, type LocalDate } from './dates';
 import { LIMITS } from './limits';
 import { sumAmounts } from './money';
 import { calculateProgressPercent } from './progress';
@@ -48,16 +42,16 @@ export function validateContribution(saved: number, amount: number): ValidationR
   return validateAmount(Math.abs(amount)) ?? validateSavedAmount(saved + amount);
 }
 
-/** The saved amount at the end of each recent month, from the first contribution's month on. */
+/** The saved amount at the end of each recent month, oldest first, ending with today's month. */
 export function listMonthlyBalances(
   saved: number,
   contributions: readonly Contribution[],
   today: LocalDate,
-): { month: Month; amount: number }[] {
+): number[] {
   const firstDate = contributions.reduce((min, { date }) => (date < min ? date : min), today);
   const monthCount = Math.min(MAX_CHART_MONTH_COUNT, countMonthsBetween(firstDate, today) + 1);
   return listMonthsEndingAt(getMonth(today), monthCount).map((month) => {
     const laterContributions = contributions.filter(({ date }) => getMonth(date) > month);
-    return { month, amount: saved - sumAmounts(laterContributions, ({ amount }) => amount) };
+    return saved - sumAmounts(laterContributions, ({ amount }) => amount);
   });
 }

@@ -5,6 +5,7 @@ import { insertCategories } from '../../src/database/categoryRepository';
 import { saveTestBudget } from '../helpers/budgets';
 import { fillField, openDrawerItem, pressButton, renderApp } from '../helpers/renderApp';
 import { failWrites, saveTransactions } from '../helpers/testContext';
+import { enterTransaction } from '../helpers/transactionForm';
 
 async function openBudgets(seed) {
   const context = await renderApp({ seed });
@@ -155,5 +156,46 @@ describe('budgets screen', () => {
     await openDrawerItem('Budgets');
 
     expect(screen.getByRole('button', { name: 'May 2026' })).toBeOnTheScreen();
+  });
+});
+
+describe('Home', () => {
+  async function seedBudgetWithSpending(context) {
+    await saveTestBudget(context, { totalLimit: 100000, limits: { fun: 1000 } });
+    await saveTransactions(context, [{ amount: 30000 }]);
+  }
+
+  test('the budget card shows what is left', async () => {
+    await renderApp({ seed: seedBudgetWithSpending });
+
+    expect(screen.getByText('€700.00 left')).toBeOnTheScreen();
+  });
+
+  test('the safe-to-spend card explains its figure', async () => {
+    await renderApp({ seed: seedBudgetWithSpending });
+
+    await pressButton(/^Safe to spend today: €50\.00/);
+
+    expect(screen.getByText('÷ 14')).toBeOnTheScreen();
+  });
+
+  test('the invitation opens the form for the current month', async () => {
+    await renderApp({ seed: (context) => saveTransactions(context, [{}]) });
+
+    await pressButton(/Set a budget for May/);
+
+    expect(screen.getByRole('heading', { name: 'May 2026 budget' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    [false, 'Fun is €2.50 over its limit.'],
+    [true, 'Fun is €•••• over its limit.'],
+  ])('with areAmountsHidden %s the warning reads "%s"', async (areAmountsHidden, expectedText) => {
+    await renderApp({ seed: seedBudgetWithSpending, preferences: { areAmountsHidden } });
+
+    await pressButton('Add transaction');
+    await enterTransaction({ amount: '12.50', category: 'Fun' });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });

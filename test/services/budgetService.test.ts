@@ -7,6 +7,7 @@ import {
 } from '../../src/services/budgetProgressService';
 import { copyPreviousBudget, loadBudgetFormData } from '../../src/services/budgetService';
 import { saveTestBudget } from '../helpers/budgets';
+import { saveTestLoan } from '../helpers/loanFixtures';
 import {
   buildTransactionInput,
   createTestContext,
@@ -106,6 +107,32 @@ describe('budget progress', () => {
   test('loadSafeToSpend divides the remaining budget by the days left', async () => {
     await saveTestBudget(context, { totalLimit: 100000 });
     await saveTransactions(context, [{ amount: 30000 }]);
+
+    expect((await loadSafeToSpend(context.database, TODAY)).dailyAmount).toBe(5000);
+  });
+});
+
+describe('safe to spend with dues', () => {
+  const INTEREST_FREE_TERMS = {
+    principalAmount: 168000,
+    annualRatePercent: 0,
+    installmentAmount: 14000,
+  };
+
+  beforeEach(() => saveTestBudget(context, { totalLimit: 70000 }));
+
+  test('an instalment due on the last day of the month is set aside', async () => {
+    await saveTestLoan(context, {
+      ...INTEREST_FREE_TERMS,
+      startDate: '2026-03-31',
+      paidInstallmentCount: 1,
+    });
+
+    expect((await loadSafeToSpend(context.database, TODAY)).dailyAmount).toBe(4000);
+  });
+
+  test('an instalment due next month is not set aside', async () => {
+    await saveTestLoan(context, { ...INTEREST_FREE_TERMS, startDate: '2026-05-01' });
 
     expect((await loadSafeToSpend(context.database, TODAY)).dailyAmount).toBe(5000);
   });

@@ -1,9 +1,11 @@
 import { listMonthlyBalances, type Contribution } from '../../domain/contribution';
+import { getMonth } from '../../domain/dates';
 import { useTranslate } from '../../i18n/useTranslate';
 import { useToday } from '../../store/hooks';
 import { useAppTheme } from '../../theme/appTheme';
 import { Amount } from '../Amount';
 import { Card, ListCard } from '../Card';
+import { listMonthPoints } from '../charts/monthPoints';
 import { TrendChart } from '../charts/TrendChart';
 import { useDates } from '../hooks/useDates';
 import { useMoney } from '../hooks/useMoney';
@@ -26,15 +28,12 @@ interface ContributionHistoryProps {
 function BalanceChart({ account, contributions }: ContributionHistoryProps) {
   const t = useTranslate();
   const { formatMonth } = useDates();
-  const balances = listMonthlyBalances(account.progress.saved, contributions, useToday());
+  const today = useToday();
+  const balances = listMonthlyBalances(account.progress.saved, contributions, today);
   if (balances.length < 2) return null;
 
   const title = t('goals.contributions.chartTitle');
-  const points = balances.map(({ month, amount }) => ({
-    label: formatMonth(month, 'name'),
-    axisLabel: formatMonth(month, 'short'),
-    amount,
-  }));
+  const points = listMonthPoints(balances, getMonth(today), formatMonth);
   return (
     <>
       <SectionLabel title={title} />

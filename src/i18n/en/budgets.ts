@@ -2,7 +2,6 @@ export const budgets = {
   monthBudget: '{{month}} budget',
   setBudget: 'Set a budget',
   editBudget: 'Edit budget',
-  showMore: 'Show more',
   status: { within: 'Within budget', warning: 'Close to the limit', exceeded: 'Over budget' },
   percentUsed: '{{percent, number}}% used',
   progressLabel: '{{percent, number}}% of the budget used',
@@ -29,11 +28,12 @@ export const budgets = {
   pace: {
     title: 'Spending against plan',
     spent: 'Spent',
-    plan: 'Even pace',
+    plan: 'Plan',
     belowPlan: '{{amount}} below plan',
     abovePlan: '{{amount}} above plan',
     onPlan: 'Exactly on plan',
-    elapsed: '{{percent}}% of the month has passed, as the marker on the bar shows.',
+    elapsed:
+      'The plan spreads your limit evenly. {{percent}}% of the month has passed, as marked on the top bar.',
   },
   copy: {
     action: 'Copy last month',
@@ -52,8 +52,8 @@ export const budgets = {
   form: {
     totalLimit: 'Monthly limit',
     totalHint: 'The most you want to spend this month, on everything.',
-    averageHint_one: 'You spent {{amount}} in your last full month.',
-    averageHint_other: 'You spent {{amount}} a month over {{count}} recent months.',
+    averageHint_one: 'You spent {{amount}} in the last full month.',
+    averageHint_other: 'Your {{count}}-month average is {{amount}}.',
     categoryLimits: 'Category limits',
     categoryHint: 'Category limits are optional. Leave one blank for no limit.',
     useAverages: 'Use averages',

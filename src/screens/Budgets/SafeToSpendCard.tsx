@@ -54,7 +54,7 @@ function FiguresCard({ figures }: { figures: SafeToSpend }) {
         aria-label={t('budgets.safeToSpend.cardLabel', { amount })}
         onPress={() => setIsSheetVisible(true)}
       >
-        <View style={tw`grow mt-1 pb-3 mb-3 border-b border-onGradient/20`}>
+        <View style={tw`grow mt-0.5 pb-3 mb-3 border-b border-onGradient/15`}>
           <Amount
             amount={figures.dailyAmount}
             variant="display"
