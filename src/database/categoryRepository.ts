@@ -1,4 +1,5 @@
 import type { Category } from '../domain/category';
+import { LIMITS } from '../domain/limits';
 import { normalizeText } from '../domain/text';
 import type { SqlExecutor } from './database';
 import { insertRows } from './insertRows';
@@ -31,4 +32,40 @@ export function insertCategories(
       Number(isBuiltIn),
     ]),
   );
+}
+
+export async function updateCategoryRow(
+  executor: SqlExecutor,
+  { id, name, icon, color }: Category,
+): Promise<void> {
+  await executor.run(
+    'UPDATE categories SET name = ?, normalized_name = ?, icon = ?, color = ? WHERE id = ?',
+    [name, normalizeText(name), icon, color, id],
+  );
+}
+
+/** Every table with a `category_id` but `budget_category_limits`, where rows can collide. */
+const REFERENCING_TABLE_NAMES = ['transactions', 'subscriptions', 'recurring_rules', 'loans'];
+
+/** Moves every reference to `targetId`, then deletes the row. Requires an open transaction. */
+export async function mergeCategoryRow(
+  executor: SqlExecutor,
+  id: string,
+  targetId: string,
+): Promise<void> {
+  for (const tableName of REFERENCING_TABLE_NAMES) {
+    await executor.run(`UPDATE ${tableName} SET category_id = ? WHERE category_id = ?`, [
+      targetId,
+      id,
+    ]);
+  }
+  await executor.run(
+    `INSERT INTO budget_category_limits (budget_id, category_id, limit_amount)
+     SELECT budget_id, ?, limit_amount FROM budget_category_limits WHERE category_id = ?
+     ON CONFLICT (budget_id, category_id) DO UPDATE
+     SET limit_amount = min(limit_amount + excluded.limit_amount, ${LIMITS.maxAmount})`,
+    [targetId, id],
+  );
+  await executor.run('DELETE FROM budget_category_limits WHERE category_id = ?', [id]);
+  await executor.run('DELETE FROM categories WHERE id = ?', [id]);
 }

@@ -29,3 +29,32 @@ export function insertPaymentMethods(
     ]),
   );
 }
+
+export async function updatePaymentMethodRow(
+  executor: SqlExecutor,
+  { id, name }: PaymentMethod,
+): Promise<void> {
+  await executor.run('UPDATE payment_methods SET name = ?, normalized_name = ? WHERE id = ?', [
+    name,
+    normalizeText(name),
+    id,
+  ]);
+}
+
+/** Every table with a `payment_method_id`. */
+const REFERENCING_TABLE_NAMES = ['transactions', 'subscriptions', 'recurring_rules', 'loans'];
+
+/** Moves every reference to `targetId`, then deletes the row. Requires an open transaction. */
+export async function mergePaymentMethodRow(
+  executor: SqlExecutor,
+  id: string,
+  targetId: string,
+): Promise<void> {
+  for (const tableName of REFERENCING_TABLE_NAMES) {
+    await executor.run(
+      `UPDATE ${tableName} SET payment_method_id = ? WHERE payment_method_id = ?`,
+      [targetId, id],
+    );
+  }
+  await executor.run('DELETE FROM payment_methods WHERE id = ?', [id]);
+}

@@ -22,7 +22,12 @@ export const transactionFormApi = baseApi.injectEndpoints({
       providesTags: ['Transaction'],
       keepUnusedDataFor: 0,
     }),
+    // Reads nothing: its `requestId` changes after every write to transactions.
+    watchTransactionWrites: build.query({
+      queryFn: createQueryFn(async () => null),
+      providesTags: ['Transaction'],
+    }),
   }),
 });
 
-export const { useGetTransactionFormDataQuery, useListNoteSuggestionsQuery } = transactionFormApi;
+export const { useGetTransactionFormDataQuery, useListNoteSuggestionsQuery, useWatchTransactionWritesQuery } = transactionFormApi;

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { TransactionType } from '../../domain/transaction';
@@ -8,6 +9,7 @@ import type { IconName } from '../Icon';
 import { Sheet } from '../overlays/Sheet';
 import { SheetBody } from '../overlays/SheetBody';
 import { TileButton } from '../TileButton';
+import { CategoryFormSheet } from './CategoryFormSheet';
 
 export interface RecordSheetProps {
   isVisible: boolean;
@@ -21,11 +23,19 @@ export interface RecordSheetProps {
 
 export function CategorySheet(props: RecordSheetProps & { type: TransactionType }) {
   const t = useTranslate();
-  const { tw } = useAppTheme();
+  const { tw, colors } = useAppTheme();
   const categories = useLedger().categories.filter(
     ({ id, type }) => type === props.type && !props.excludedIds?.includes(id),
   );
+  const [isFormVisible, setIsFormVisible] = useState(false);
+
+  function selectCategory(id: string) {
+    props.onClose();
+    props.onSelect(id);
+  }
+
   return (
+    <>
     <Sheet
       isVisible={props.isVisible}
       title={props.title ?? t('common.category')}
@@ -40,14 +50,14 @@ export function CategorySheet(props: RecordSheetProps & { type: TransactionType 
               icon={icon as IconName}
               color={color}
               isSelected={id === props.selectedId}
-              onPress={() => {
-                props.onClose();
-                props.onSelect(id);
-              }}
+              onPress={() => selectCategory(id)}
             />
           ))}
+<TileButton label={t('categories.newTile')} aria-label={t('categories.category.new')} icon="add" color={colors.accent} onPress={() => setIsFormVisible(true)} />
         </View>
       </SheetBody>
     </Sheet>
+<CategoryFormSheet isVisible={isFormVisible} type={props.type} onCreated={selectCategory} onClose={() => setIsFormVisible(false)} />
+</>
   );
 }

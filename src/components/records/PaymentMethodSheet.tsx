@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useTranslate } from '../../i18n/useTranslate';
 import { useAppTheme } from '../../theme/appTheme';
 import { ListCard } from '../Card';
@@ -7,6 +9,7 @@ import { ListRow } from '../ListRow';
 import { Sheet } from '../overlays/Sheet';
 import { SheetBody } from '../overlays/SheetBody';
 import type { RecordSheetProps } from './CategorySheet';
+import { PaymentMethodFormSheet } from './PaymentMethodFormSheet';
 
 const BUILT_IN_ICONS: Record<string, IconName> = {
   cash: 'cash-outline',
@@ -24,7 +27,15 @@ export function PaymentMethodSheet(props: RecordSheetProps) {
   const paymentMethods = useLedger().paymentMethods.filter(
     ({ id }) => !props.excludedIds?.includes(id),
   );
+  const [isFormVisible, setIsFormVisible] = useState(false);
+
+  function selectPaymentMethod(id: string) {
+    props.onClose();
+    props.onSelect(id);
+  }
+
   return (
+    <>
     <Sheet
       isVisible={props.isVisible}
       title={props.title ?? t('common.paymentMethod')}
@@ -40,14 +51,14 @@ export function PaymentMethodSheet(props: RecordSheetProps) {
               title={name}
               leading={<IconTile name={getPaymentMethodIcon(id)} color={colors.info} />}
               trailing={id === props.selectedId && <Icon name="checkmark" color="accent" />}
-              onPress={() => {
-                props.onClose();
-                props.onSelect(id);
-              }}
+              onPress={() => selectPaymentMethod(id)}
             />
           ))}
+<ListRow aria-label={t('categories.paymentMethod.new')} title={t('categories.paymentMethod.new')} titleColor="accent" leading={<IconTile name="add" color={colors.accent} />} onPress={() => setIsFormVisible(true)} />
         </ListCard>
       </SheetBody>
     </Sheet>
+<PaymentMethodFormSheet isVisible={isFormVisible} onCreated={selectPaymentMethod} onClose={() => setIsFormVisible(false)} />
+</>
   );
 }

@@ -1,1 +1,39 @@
-export const categories = {};
+export const categories = {
+  paymentSegment: 'Payment',
+  ownSection: 'Your own',
+  builtInSection: 'Built in',
+  unused: 'Not used yet',
+  rowLabel: '{{name}}, {{usage}}',
+  addFirst: 'Add your own',
+  newTile: 'New',
+  kind: { expense: 'Expense category', income: 'Income category' },
+  category: {
+    new: 'New category',
+    edit: 'Edit category',
+    save: 'Save category',
+    delete: 'Delete category',
+    placeholder: 'Pets, Coffee, Side project…',
+    invitation: 'Give it a name, an icon and a colour.',
+    moveMessage:
+      'Its transactions, subscriptions, recurring items, loans and budget limits move to “{{targetName}}”. This can’t be undone.',
+  },
+  paymentMethod: {
+    new: 'New payment method',
+    edit: 'Edit payment method',
+    save: 'Save payment method',
+    delete: 'Delete payment method',
+    placeholder: 'Credit card, Joint account…',
+    invitation: 'Tell your cards and accounts apart.',
+    moveMessage:
+      'Its transactions, subscriptions, recurring items and loans move to “{{targetName}}”. This can’t be undone.',
+  },
+  added: '“{{name}}” added',
+  saved: '“{{name}}” saved',
+  deleted: '“{{name}}” deleted',
+  moveTitle: 'Move everything in “{{name}}” to…',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteConfirm: 'Move and delete',
+  nameTaken: 'You already have one with this name.',
+  builtInNotDeletable: 'Built-in items can be changed, but not deleted.',
+  targetInvalid: 'Choose another one of the same kind to move to.',
+};

@@ -10,10 +10,10 @@ import type { RootStackParamList } from '../../navigation/routes';
 export type FormParams = RootStackParamList['TransactionForm'];
 export type FormMode = 'new' | 'edit' | 'duplicate';
 
-/** Every field but the amount, which `KeypadStore` holds. `categoryId` is '' until chosen. */
+/** `KeypadStore` holds the amount and `useReceipts` the receipts. `categoryId` is '' until chosen. */
 export type TransactionFormValues = Pick<
   Transaction,
-  'type' | 'categoryId' | 'paymentMethodId' | 'date' | 'note' | 'receiptPaths'
+  'type' | 'categoryId' | 'paymentMethodId' | 'date' | 'note'
 >;
 
 export const TRANSACTION_FORM_SCHEMA = object({
@@ -39,9 +39,9 @@ export function createInitialValues(
 ): TransactionFormValues {
   const newDate = params.date ?? today;
   if (source !== null) {
-    const { type, categoryId, paymentMethodId, note, receiptPaths } = source;
+    const { type, categoryId, paymentMethodId, note } = source;
     const date = getFormMode(params) === 'edit' ? source.date : newDate;
-    return { type, categoryId, paymentMethodId, date, note, receiptPaths };
+    return { type, categoryId, paymentMethodId, date, note };
   }
   const hasLastMethod = paymentMethods.some(({ id }) => id === lastPaymentMethodId);
   return {
@@ -50,6 +50,5 @@ export function createInitialValues(
     paymentMethodId: hasLastMethod ? lastPaymentMethodId : DEFAULT_PAYMENT_METHOD_ID,
     date: newDate,
     note: '',
-    receiptPaths: [],
   };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Chip, ChipScroller } from '../../../components/Chip';
@@ -90,13 +90,14 @@ function PaymentMethodChip() {
   );
 }
 
-export function DetailChips() {
+export function DetailChips({ children }: { children: ReactNode }) {
   const { tw } = useAppTheme();
   return (
     <View style={tw`pt-1`}>
       <ChipScroller>
         <DateChip />
         <PaymentMethodChip />
+{children}
       </ChipScroller>
     </View>
   );

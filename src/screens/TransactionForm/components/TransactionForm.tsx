@@ -21,6 +21,7 @@ import {
   type TransactionFormValues,
 } from '../formValues';
 import { useFormLayout } from '../hooks/useFormLayout';
+import { useReceipts } from '../hooks/useReceipts';
 import { useSaveTransaction } from '../hooks/useSaveTransaction';
 import { createKeypadStore } from '../keypadStore';
 import { AmountDisplay } from './AmountDisplay';
@@ -30,6 +31,8 @@ import { EditActions } from './EditActions';
 import { Keypad } from './Keypad';
 import { LeaveGuard } from './LeaveGuard';
 import { NoteField } from './NoteField';
+import { ReceiptChips } from './ReceiptChips';
+import { ReceiptNotice } from './ReceiptNotice';
 import { TypeTabs } from './TypeTabs';
 
 interface TransactionFormProps extends TransactionFormData {
@@ -53,9 +56,12 @@ export function TransactionForm({ title, params, source, ...props }: Transaction
     createInitialValues(params, source, { today, lastPaymentMethodId, paymentMethods }),
   );
 
+  const receipts = useReceipts(source);
+
   async function saveValues(values: TransactionFormValues) {
     const { amount, errorKey } = keypad.getResult();
-    return errorKey === null && saveTransaction({ ...values, amount });
+    if (errorKey !== null) return false;
+    return saveTransaction({ ...values, amount, receiptPaths: await receipts.waitForFileNames() });
   }
 
   const { formik, saveErrorMessage } = useSavingForm(
@@ -72,7 +78,7 @@ export function TransactionForm({ title, params, source, ...props }: Transaction
   const { isKeyboardVisible, hasFixedTabs } = layout;
   return (
     <FormikProvider value={formik}>
-      <LeaveGuard keypad={keypad} areFieldsDirty={formik.dirty} isLeaving={isLeaving} />
+      <LeaveGuard keypad={keypad} areFieldsDirty={formik.dirty || receipts.isDirty} isLeaving={isLeaving} />
       <Screen
         title={title}
         navigationButton="close"
@@ -80,6 +86,7 @@ export function TransactionForm({ title, params, source, ...props }: Transaction
         toolbar={hasFixedTabs && !isKeyboardVisible && <TypeTabs />}
         footer={
           <>
+            <ReceiptNotice receipts={receipts} />
             {saveErrorMessage !== null && (
               <Banner tone="danger" title={t('common.notSavedTitle')} message={saveErrorMessage} />
             )}
@@ -98,7 +105,9 @@ export function TransactionForm({ title, params, source, ...props }: Transaction
             <CategoryGrid layout={layout} mostUsedIds={props.mostUsedCategoryIds} />
           </View>
           <NoteField />
-          <DetailChips />
+          <DetailChips>
+<ReceiptChips receipts={receipts} />
+</DetailChips>
         </KeyboardScrollView>
       </Screen>
     </FormikProvider>
