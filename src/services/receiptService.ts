@@ -39,7 +39,10 @@ export async function importReceipt(
     await fileStorage.moveFile(jpegUri, getReceiptUri(fileStorage, fileName));
     return fileName;
   } catch (error) {
-    throw new AppError('transactionForm.receipts.failed', `import of ${sourceUri} failed: ${error}`);
+    throw new AppError(
+      'transactionForm.receipts.failed',
+      `import of ${sourceUri} failed: ${error}`,
+    );
   } finally {
     await deleteTemporaryImage(fileStorage, sourceUri);
   }

@@ -30,4 +30,8 @@ export const transactionFormApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useGetTransactionFormDataQuery, useListNoteSuggestionsQuery, useWatchTransactionWritesQuery } = transactionFormApi;
+export const {
+  useGetTransactionFormDataQuery,
+  useListNoteSuggestionsQuery,
+  useWatchTransactionWritesQuery,
+} = transactionFormApi;

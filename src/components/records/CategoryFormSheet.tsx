@@ -46,7 +46,9 @@ function CategoryPreview({ onDelete }: { onDelete?: () => void }) {
   const { values } = useFormikContext<CategoryInput>();
   const name = values.name.trim();
   return (
-    <View style={tw`flex-row items-center gap-3.5 p-3 rounded-card bg-surface border border-border`}>
+    <View
+      style={tw`flex-row items-center gap-3.5 p-3 rounded-card bg-surface border border-border`}
+    >
       <CategoryTile category={values} size={52} isFilled />
       <View style={tw`flex-1`}>
         <Text variant="title" color={name === '' ? 'textMuted' : 'text'} numberOfLines={1}>

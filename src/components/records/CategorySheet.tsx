@@ -36,28 +36,39 @@ export function CategorySheet(props: RecordSheetProps & { type: TransactionType 
 
   return (
     <>
-    <Sheet
-      isVisible={props.isVisible}
-      title={props.title ?? t('common.category')}
-      onClose={props.onClose}
-    >
-      <SheetBody>
-        <View style={tw`flex-row flex-wrap gap-y-2`}>
-          {categories.map(({ id, name, icon, color }) => (
+      <Sheet
+        isVisible={props.isVisible}
+        title={props.title ?? t('common.category')}
+        onClose={props.onClose}
+      >
+        <SheetBody>
+          <View style={tw`flex-row flex-wrap gap-y-2`}>
+            {categories.map(({ id, name, icon, color }) => (
+              <TileButton
+                key={id}
+                label={name}
+                icon={icon as IconName}
+                color={color}
+                isSelected={id === props.selectedId}
+                onPress={() => selectCategory(id)}
+              />
+            ))}
             <TileButton
-              key={id}
-              label={name}
-              icon={icon as IconName}
-              color={color}
-              isSelected={id === props.selectedId}
-              onPress={() => selectCategory(id)}
+              label={t('categories.newTile')}
+              aria-label={t('categories.category.new')}
+              icon="add"
+              color={colors.accent}
+              onPress={() => setIsFormVisible(true)}
             />
-          ))}
-<TileButton label={t('categories.newTile')} aria-label={t('categories.category.new')} icon="add" color={colors.accent} onPress={() => setIsFormVisible(true)} />
-        </View>
-      </SheetBody>
-    </Sheet>
-<CategoryFormSheet isVisible={isFormVisible} type={props.type} onCreated={selectCategory} onClose={() => setIsFormVisible(false)} />
-</>
+          </View>
+        </SheetBody>
+      </Sheet>
+      <CategoryFormSheet
+        isVisible={isFormVisible}
+        type={props.type}
+        onCreated={selectCategory}
+        onClose={() => setIsFormVisible(false)}
+      />
+    </>
   );
 }

@@ -46,7 +46,9 @@ export function PaymentMethodFormSheet({
       saveLabel={t('categories.paymentMethod.save')}
       initialValues={{ name: paymentMethod?.name ?? '' }}
       validationSchema={object({
-        name: createTextSchema((name) => validateUniqueName(name, paymentMethods, paymentMethod?.id)),
+        name: createTextSchema((name) =>
+          validateUniqueName(name, paymentMethods, paymentMethod?.id),
+        ),
       })}
       onSave={savePaymentMethod}
     >

@@ -36,29 +36,39 @@ export function PaymentMethodSheet(props: RecordSheetProps) {
 
   return (
     <>
-    <Sheet
-      isVisible={props.isVisible}
-      title={props.title ?? t('common.paymentMethod')}
-      onClose={props.onClose}
-    >
-      <SheetBody>
-        <ListCard>
-          {paymentMethods.map(({ id, name }) => (
+      <Sheet
+        isVisible={props.isVisible}
+        title={props.title ?? t('common.paymentMethod')}
+        onClose={props.onClose}
+      >
+        <SheetBody>
+          <ListCard>
+            {paymentMethods.map(({ id, name }) => (
+              <ListRow
+                key={id}
+                aria-label={name}
+                aria-selected={id === props.selectedId}
+                title={name}
+                leading={<IconTile name={getPaymentMethodIcon(id)} color={colors.info} />}
+                trailing={id === props.selectedId && <Icon name="checkmark" color="accent" />}
+                onPress={() => selectPaymentMethod(id)}
+              />
+            ))}
             <ListRow
-              key={id}
-              aria-label={name}
-              aria-selected={id === props.selectedId}
-              title={name}
-              leading={<IconTile name={getPaymentMethodIcon(id)} color={colors.info} />}
-              trailing={id === props.selectedId && <Icon name="checkmark" color="accent" />}
-              onPress={() => selectPaymentMethod(id)}
+              aria-label={t('categories.paymentMethod.new')}
+              title={t('categories.paymentMethod.new')}
+              titleColor="accent"
+              leading={<IconTile name="add" color={colors.accent} />}
+              onPress={() => setIsFormVisible(true)}
             />
-          ))}
-<ListRow aria-label={t('categories.paymentMethod.new')} title={t('categories.paymentMethod.new')} titleColor="accent" leading={<IconTile name="add" color={colors.accent} />} onPress={() => setIsFormVisible(true)} />
-        </ListCard>
-      </SheetBody>
-    </Sheet>
-<PaymentMethodFormSheet isVisible={isFormVisible} onCreated={selectPaymentMethod} onClose={() => setIsFormVisible(false)} />
-</>
+          </ListCard>
+        </SheetBody>
+      </Sheet>
+      <PaymentMethodFormSheet
+        isVisible={isFormVisible}
+        onCreated={selectPaymentMethod}
+        onClose={() => setIsFormVisible(false)}
+      />
+    </>
   );
 }

@@ -97,7 +97,7 @@ export function DetailChips({ children }: { children: ReactNode }) {
       <ChipScroller>
         <DateChip />
         <PaymentMethodChip />
-{children}
+        {children}
       </ChipScroller>
     </View>
   );

@@ -78,7 +78,11 @@ export function TransactionForm({ title, params, source, ...props }: Transaction
   const { isKeyboardVisible, hasFixedTabs } = layout;
   return (
     <FormikProvider value={formik}>
-      <LeaveGuard keypad={keypad} areFieldsDirty={formik.dirty || receipts.isDirty} isLeaving={isLeaving} />
+      <LeaveGuard
+        keypad={keypad}
+        areFieldsDirty={formik.dirty || receipts.isDirty}
+        isLeaving={isLeaving}
+      />
       <Screen
         title={title}
         navigationButton="close"
@@ -106,8 +110,8 @@ export function TransactionForm({ title, params, source, ...props }: Transaction
           </View>
           <NoteField />
           <DetailChips>
-<ReceiptChips receipts={receipts} />
-</DetailChips>
+            <ReceiptChips receipts={receipts} />
+          </DetailChips>
         </KeyboardScrollView>
       </Screen>
     </FormikProvider>

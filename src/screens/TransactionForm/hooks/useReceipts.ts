@@ -29,6 +29,7 @@ export interface Receipts {
 /** The receipts of an open form. Files that it imported but did not save are deleted on unmount. */
 export function useReceipts(source: Transaction | null): Receipts {
   const context = useServiceContext();
+  const isBlankForm = source === null;
   const initialNames = source?.receiptPaths ?? [];
   const [fileNames, setFileNames] = useState(initialNames);
   const [pendingImportCount, setPendingImportCount] = useState(0);
@@ -66,8 +67,7 @@ export function useReceipts(source: Transaction | null): Receipts {
     return latestNamesRef.current;
   }
 
-  const attachPendingImages = useEffectEvent(async () => {
-    const uris = source === null ? await context.imagePicker.takePendingImages() : [];
+  const attachRecoveredImages = useEffectEvent((uris: string[]) => {
     if (uris.length === 0) return;
     setNoticeName('recovered');
     addImages(uris);
@@ -77,13 +77,13 @@ export function useReceipts(source: Transaction | null): Receipts {
   useEffect(() => {
     const reportError = (error: unknown) => context.crashReporter.captureError(error);
     const importedNames = importedNamesRef.current;
-    attachPendingImages().catch(reportError);
+    if (isBlankForm) context.imagePicker.takePendingImages().then((uris) => attachRecoveredImages(uris), reportError);
     return () => {
       importQueueRef.current
         .then(() => deleteUnusedReceipts(context, importedNames))
         .catch(reportError);
     };
-  }, [context]);
+  }, [context, isBlankForm]);
 
   return {
     fileNames,
