@@ -47,7 +47,9 @@ describe('listNoteSuggestions', () => {
   });
 
   test('matches the start of any word, not its middle', async () => {
-    expect(await suggestNoteTexts(['Airport taxi', 'Syntax book'], 'tax')).toEqual(['Airport taxi']);
+    expect(await suggestNoteTexts(['Airport taxi', 'Syntax book'], 'tax')).toEqual([
+      'Airport taxi',
+    ]);
   });
 
   test('lists each note once, most used first', async () => {

@@ -110,7 +110,9 @@ describe('deleteCategory', () => {
 
     await expect(deleteCategory(context, { id, targetId: 'fun' })).rejects.toThrow('disk is full');
 
-    expect((await listReferencesByTable(context.database, 'categories')).transactions).toEqual([id]);
+    expect((await listReferencesByTable(context.database, 'categories')).transactions).toEqual([
+      id,
+    ]);
   });
 
   test('refuses a built-in category', async () => {

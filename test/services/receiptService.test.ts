@@ -56,7 +56,8 @@ describe('cleanup', () => {
   const FILE_NAMES = ['a.jpg', 'b.jpg'];
 
   beforeEach(async () => {
-    for (const name of FILE_NAMES) await fileStorage.writeFile(getReceiptUri(fileStorage, name), '');
+    for (const name of FILE_NAMES)
+      await fileStorage.writeFile(getReceiptUri(fileStorage, name), '');
   });
 
   async function deleteAndListRemaining() {

@@ -77,7 +77,10 @@ export function useReceipts(source: Transaction | null): Receipts {
   useEffect(() => {
     const reportError = (error: unknown) => context.crashReporter.captureError(error);
     const importedNames = importedNamesRef.current;
-    if (isBlankForm) context.imagePicker.takePendingImages().then((uris) => attachRecoveredImages(uris), reportError);
+    if (isBlankForm)
+      context.imagePicker
+        .takePendingImages()
+        .then((uris) => attachRecoveredImages(uris), reportError);
     return () => {
       importQueueRef.current
         .then(() => deleteUnusedReceipts(context, importedNames))
