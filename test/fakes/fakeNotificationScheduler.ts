@@ -3,12 +3,16 @@ const IOS_SCHEDULE_LIMIT = 64;
 /** Records calls. Like a phone, it rejects past dates and keeps only the last 64 notifications. */
 export function createFakeNotificationScheduler(clock) {
   const tapListeners = new Set();
+  let launchTapId = null;
   const scheduler = {
     scheduled: new Map(),
+    /** The name of every `schedule`, `cancel` and `cancelAll` call, in order. */
+    calls: [],
     permission: 'granted',
     /** What the user answers when the permission is still undetermined. */
     permissionAnswer: 'granted',
     async schedule(id, date, title) {
+      scheduler.calls.push('schedule');
       if (date <= clock.getNow())
         throw new Error(`date ${date.toISOString()} is not in the future`);
       scheduler.scheduled.set(id, { id, date, title });
@@ -16,8 +20,14 @@ export function createFakeNotificationScheduler(clock) {
         scheduler.scheduled.delete(scheduler.scheduled.keys().next().value);
       }
     },
-    cancel: async (id) => void scheduler.scheduled.delete(id),
-    cancelAll: async () => scheduler.scheduled.clear(),
+    async cancel(id) {
+      scheduler.calls.push('cancel');
+      scheduler.scheduled.delete(id);
+    },
+    async cancelAll() {
+      scheduler.calls.push('cancelAll');
+      scheduler.scheduled.clear();
+    },
     getPermission: async () => scheduler.permission,
     async requestPermission() {
       if (scheduler.permission === 'undetermined')
@@ -26,9 +36,15 @@ export function createFakeNotificationScheduler(clock) {
     },
     subscribeToTaps(listener) {
       tapListeners.add(listener);
+      if (launchTapId !== null) listener(launchTapId);
+      launchTapId = null;
       return () => tapListeners.delete(listener);
     },
-    tapNotification: (id) => tapListeners.forEach((listener) => listener(id)),
+    /** A tap without a subscriber is the one that launches the app: the first subscriber gets it. */
+    tapNotification(id) {
+      if (tapListeners.size === 0) launchTapId = id;
+      tapListeners.forEach((listener) => listener(id));
+    },
   };
   return scheduler;
 }

@@ -8,13 +8,12 @@ export const reminders = {
   settings: {
     label: 'Payment reminders',
     description: 'At 09:00, before a subscription or loan is due',
-    blocked: 'Notifications are blocked in your phone’s settings',
+    blocked: 'Blocked in your phone’s settings. Switch on to open them.',
   },
   blockedTitle: 'Notifications are blocked',
   blockedMessage:
     'Allow notifications for Pennyfern in your phone’s settings to get reminders. Due dates and badges in the app still work.',
-  offTitle: 'Reminders are off',
-  offMessage: 'Get a notification before each payment is due.',
+  offMessage: 'Get a notification before each payment.',
   turnOn: 'Turn on reminders',
   onboarding: {
     title: 'Never miss a payment',

@@ -63,7 +63,6 @@ export const subscriptions = {
     confirm: 'Confirm payment',
     paidOn: 'Paid on',
     addExpense: 'Add as an expense',
-    expenseTarget: '{{category}} · {{paymentMethod}}',
     nextDueHint: 'The next payment will be due on {{date}}.',
     done: '{{name}} paid. Next due {{date}}.',
   },
@@ -85,6 +84,7 @@ export const subscriptions = {
   errors: {
     reminderDays: 'Enter a number of days from 0 to 14.',
     paidInFuture: 'Choose today or an earlier date.',
+    duesNotLoaded: 'Your coming payments didn’t load.',
     dueDateChanged: 'The due date has changed in the meantime, so nothing was recorded.',
   },
 };

@@ -1,1 +1,48 @@
-export function useRecurringProcessing(): void {}
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { useAppResume } from '../../components/hooks/useAppResume';
+import { useSnackbar, type SnackbarMessage } from '../../components/overlays/SnackbarProvider';
+import { getToday } from '../../services/serviceContext';
+import { useAppSelector, useServiceContext, useToday } from '../../store/hooks';
+import { useProcessRecurringRulesMutation } from '../../store/recurringApi';
+import { useRunNotice } from './hooks/useRunNotice';
+
+/** Returns a function that shows a notice, after the unlock if the app is locked. */
+function useUnlockedNotice(): (notice: SnackbarMessage) => void {
+  const snackbar = useSnackbar();
+  const isLocked = useAppSelector((state) => state.session.isLocked);
+  const [notice, setNotice] = useState<SnackbarMessage | null>(null);
+  const shownNoticeRef = useRef(notice);
+  useEffect(() => {
+    if (notice === null || notice === shownNoticeRef.current || isLocked) return;
+    shownNoticeRef.current = notice;
+    snackbar.showSuccess(notice);
+  }, [isLocked, notice, snackbar]);
+  return setNotice;
+}
+
+/** Adds the due recurring transactions on open, on resume and at midnight, and says what it added. */
+export function useRecurringProcessing(): void {
+  const today = useToday();
+  const { clock } = useServiceContext();
+  const snackbar = useSnackbar();
+  const getRunNotice = useRunNotice();
+  const showNotice = useUnlockedNotice();
+  const [processRules] = useProcessRecurringRulesMutation();
+
+  async function processAndAnnounce() {
+    try {
+      const notice = getRunNotice(await processRules().unwrap());
+      if (notice) showNotice(notice);
+    } catch (error) {
+      snackbar.showError(error);
+    }
+  }
+
+  const handleNewDay = useEffectEvent(processAndAnnounce);
+  useEffect(() => void handleNewDay(), [today]);
+  // A resume on a later day changes `today`, which starts the run.
+  useAppResume(() => {
+    if (getToday(clock) === today) void processAndAnnounce();
+  });
+}

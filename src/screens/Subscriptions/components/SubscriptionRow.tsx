@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { Amount } from '../../../components/Amount';
+import { Button } from '../../../components/Button';
+import { ListCard } from '../../../components/Card';
+import { useDates } from '../../../components/hooks/useDates';
+import { useMoney } from '../../../components/hooks/useMoney';
+import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import type { Subscription, SubscriptionStatus } from '../../../domain/subscription';
+import { useTranslate } from '../../../i18n/useTranslate';
+import { useAppTheme } from '../../../theme/appTheme';
+import { TONE_COLOR_NAMES } from '../../../theme/palette';
+import { STATUS_TONES } from '../subscriptionAppearance';
+import { StatusBadge } from './StatusBadge';
+import { SubscriptionTile } from './SubscriptionTile';
+
+interface SubscriptionRowProps {
+  subscription: Subscription;
+  status: SubscriptionStatus;
+}
+
+export function SubscriptionRow({ subscription, status }: SubscriptionRowProps) {
+  const t = useTranslate();
+  const navigation = useNavigation();
+  const money = useMoney();
+  const { formatShortDate } = useDates();
+  const { id, name, amount, cycle, nextDueDate, isActive } = subscription;
+  const details = [t(`subscriptions.cycles.${cycle}`)];
+  if (isActive) details.push(formatShortDate(nextDueDate));
+  return (
+    <ListRow
+      aria-label={[
+        name,
+        money.format(amount),
+        ...details,
+        t(`subscriptions.statuses.${status}`),
+      ].join(', ')}
+      title={name}
+      titleColor={isActive ? 'text' : 'textMuted'}
+      subtitle={details.join(' · ')}
+      leading={<SubscriptionTile subscription={subscription} />}
+      trailing={
+        <>
+          <Amount amount={amount} color={isActive ? 'text' : 'textMuted'} />
+          <StatusBadge status={status} />
+        </>
+      }
+      onPress={() => navigation.navigate('SubscriptionDetail', { subscriptionId: id })}
+    />
+  );
+}
+
+/** An overdue or upcoming subscription, with its "Mark paid" button. */
+export function PayableSubscriptionCard({
+  subscription,
+  status,
+  onMarkPaid,
+}: SubscriptionRowProps & { onMarkPaid: () => void }) {
+  const t = useTranslate();
+  const { tw } = useAppTheme();
+  const { formatDueDate } = useDates();
+  return (
+    <ListCard>
+      <SubscriptionRow subscription={subscription} status={status} />
+      <View style={tw`flex-row items-center gap-2 pl-4`}>
+        <Text
+          variant="caption"
+          weight="medium"
+          color={TONE_COLOR_NAMES[STATUS_TONES[status]].text}
+          style={tw`flex-1`}
+        >
+          {formatDueDate(subscription.nextDueDate)}
+        </Text>
+        <Button
+          variant="text"
+          isCompact
+          icon="checkmark-circle-outline"
+          label={t('subscriptions.payment.markPaid')}
+          accessibilityLabel={t('subscriptions.payment.markNamePaid', { name: subscription.name })}
+          onPress={onMarkPaid}
+        />
+      </View>
+    </ListCard>
+  );
+}

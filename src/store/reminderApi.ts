@@ -1,0 +1,27 @@
+import { listReminders } from '../services/reminderService';
+import { baseApi, createQueryFn } from './baseApi';
+
+export const reminderApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getNotificationPermission: build.query({
+      queryFn: createQueryFn(({ notificationScheduler }) => notificationScheduler.getPermission()),
+      providesTags: ['NotificationPermission'],
+    }),
+    requestNotificationPermission: build.mutation({
+      queryFn: createQueryFn(({ notificationScheduler }) =>
+        notificationScheduler.requestPermission(),
+      ),
+      invalidatesTags: ['NotificationPermission'],
+    }),
+    listReminders: build.query({
+      queryFn: createQueryFn(listReminders),
+      providesTags: ['Subscription', 'Loan', 'NotificationPermission'],
+    }),
+  }),
+});
+
+export const {
+  useGetNotificationPermissionQuery,
+  useRequestNotificationPermissionMutation,
+  useListRemindersQuery,
+} = reminderApi;
