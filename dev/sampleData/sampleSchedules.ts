@@ -10,6 +10,7 @@ import {
   saveSubscription,
   setSubscriptionActive,
 } from '../../src/services/subscriptionService';
+import { createTransactions } from '../../src/services/transactionService';
 
 interface SampleSubscription {
   name: string;
@@ -53,24 +54,36 @@ const MONTHLY_RULES: SampleRule[] = [
 async function addSubscription(context: RecordContext, sample: SampleSubscription): Promise<void> {
   const { name, amount, cycle, paymentCount } = sample;
   const unpaidDate = addDaysToDate(getToday(context.clock), sample.daysUntilDue);
-  let dueDate = getOccurrenceDate({ anchorDate: unpaidDate, frequency: cycle }, -paymentCount);
-  const { id } = await saveSubscription(context, {
-    input: {
-      name,
-      amount,
-      cycle,
-      nextDueDate: dueDate,
-      reminderDays: 3,
-      categoryId: SUBSCRIPTION_CATEGORY_ID,
-      paymentMethodId: 'card',
-      shouldCreateExpense: true,
-    },
+  const [lastPaidDate, ...earlierPaidDates] = Array.from({ length: paymentCount }, (_, index) =>
+    getOccurrenceDate({ anchorDate: unpaidDate, frequency: cycle }, -index - 1),
+  );
+  const expense = { amount, categoryId: SUBSCRIPTION_CATEGORY_ID, paymentMethodId: 'card' };
+  const nextDueDate = lastPaidDate ?? unpaidDate;
+  const { id: subscriptionId } = await saveSubscription(context, {
+    input: { ...expense, name, cycle, nextDueDate, reminderDays: 3, shouldCreateExpense: true },
   });
-  for (let index = 0; index < paymentCount; index += 1) {
-    const payment = { subscriptionId: id, dueDate, paidDate: dueDate, expenseAmount: amount };
-    dueDate = (await markSubscriptionPaid(context, payment)).nextDueDate;
+
+  if (lastPaidDate) {
+    // Earlier payments are one batch, because each commit is slow in the browser preview.
+    await createTransactions(
+      context,
+      earlierPaidDates.map((date) => ({
+        ...expense,
+        type: 'expense',
+        date,
+        note: name,
+        subscriptionId,
+      })),
+    );
+    await markSubscriptionPaid(context, {
+      subscriptionId,
+      dueDate: lastPaidDate,
+      paidDate: lastPaidDate,
+      expenseAmount: amount,
+    });
   }
-  if (sample.isPaused) await setSubscriptionActive(context, { id, isActive: false });
+  if (sample.isPaused)
+    await setSubscriptionActive(context, { id: subscriptionId, isActive: false });
 }
 
 async function addMonthlyRule(context: RecordContext, sample: SampleRule): Promise<void> {

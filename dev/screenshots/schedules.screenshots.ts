@@ -7,6 +7,7 @@ test('subscriptions', async ({ app }) => {
   await app.getByRole('heading', 'Coming up').scrollIntoViewIfNeeded();
   await app.captureScreenshots('home-dues');
   await app.openDrawerItem('Subscriptions');
+  await app.getByRole('heading', 'To pay').waitFor();
   await app.captureScreenshots('subscriptions-full', { height: 1200 });
   await app.getByRole('radio', /^Overdue/).click();
   await app.captureScreenshots('subscriptions-overdue');
@@ -17,6 +18,7 @@ test('subscriptions', async ({ app }) => {
   await app.pressButton('Undo');
 
   await app.pressButton(/^Gym, .*Overdue$/);
+  await app.getByRole('heading', 'Payment history').waitFor();
   await app.captureScreenshots('subscription-detail-overdue');
   await app.pressButton('Edit');
   await app.captureScreenshots('subscription-form-edit', { height: 940 });
@@ -33,6 +35,7 @@ test('subscriptions', async ({ app }) => {
 test('schedules without records', async ({ app }) => {
   await app.openApp({ data: 'empty' });
   await app.openDrawerItem('Subscriptions');
+  await app.getByRole('button', 'Add a subscription').waitFor();
   await app.captureScreenshots('subscriptions-empty');
   await app.pressButton('Add a subscription');
   await app.pressButton('Save subscription');
@@ -46,6 +49,7 @@ test('schedules without records', async ({ app }) => {
   await app.pressButton('Back');
 
   await app.openDrawerItem('Recurring');
+  await app.getByRole('button', 'Add a recurring item').waitFor();
   await app.captureScreenshots('recurring-empty');
   await app.pressButton('Add a recurring item');
   await app.pressButton('Save recurring item');
@@ -55,13 +59,16 @@ test('schedules without records', async ({ app }) => {
 test('recurring', async ({ app }) => {
   await app.openApp({ data: 'sample', simulate: 'notifications-denied' });
   await app.openDrawerItem('Subscriptions');
+  await app.getByRole('button', 'Open Settings').waitFor();
   await app.captureScreenshots('subscriptions-permission-denied');
   await app.openDrawerItem('Settings');
   await app.getByRole('switch', 'Payment reminders').scrollIntoViewIfNeeded();
   await app.captureScreenshots('settings-reminders-denied');
   await app.openDrawerItem('Recurring');
+  await app.getByRole('switch', 'Rent active').waitFor();
   await app.captureScreenshots('recurring-full', { height: 1100 });
   await app.pressButton(/^Rent, .*Monthly/);
+  await app.getByRole('textbox', 'Amount').waitFor();
   await app.captureScreenshots('recurring-form-edit', { height: 940 });
   await app.pressButton('Delete');
   await app.captureScreenshots('recurring-form-delete');
@@ -80,6 +87,7 @@ test('recurring backlog and failure', async ({ app }) => {
       BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`,
   });
   await app.openDrawerItem('Recurring');
+  await app.getByRole('button', 'Try again').waitFor();
   await app.captureScreenshots('recurring-backlog');
   await app.pressButton(/^Bus fare, .*Daily/);
   await app.pressButton('Save recurring item');

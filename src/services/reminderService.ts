@@ -5,21 +5,24 @@ import { MAX_REMINDER_COUNT, planReminders, type Reminder } from '../domain/remi
 import { translate } from '../i18n/i18n';
 import { listLoanDues } from './loanDueService';
 import { listSubscriptionDues } from './scheduleDueService';
-import type { ServiceContext } from './serviceContext';
-
-type ReminderContext = Pick<ServiceContext, 'database' | 'clock' | 'notificationScheduler'>;
+import type { RecordContext, ServiceContext } from './serviceContext';
 
 // Overdue occurrences count toward the limit but yield no reminder, hence the margin.
 const DUE_QUERY = { endDate: LIMITS.maxDate, maxCountPerSource: MAX_REMINDER_COUNT * 2 };
 
-/** The reminders that should be scheduled now. Empty without the notification permission. */
-export async function listReminders(context: ReminderContext): Promise<Reminder[]> {
-  if ((await context.notificationScheduler.getPermission()) !== 'granted') return [];
+/** The reminders that follow from the stored subscriptions and loans at this moment. */
+export async function listReminders(context: RecordContext): Promise<Reminder[]> {
   const dues = [
     ...(await listSubscriptionDues(context.database, DUE_QUERY)),
     ...(await listLoanDues(context.database, DUE_QUERY)),
   ];
   return planReminders(dues, context.clock.getNow());
+}
+
+/** Empty without the notification permission. */
+export async function listPermittedReminders(context: ServiceContext): Promise<Reminder[]> {
+  const permission = await context.notificationScheduler.getPermission();
+  return permission === 'granted' ? listReminders(context) : [];
 }
 
 function formatReminderTitle({ name, daysUntilDue }: Reminder): string {
@@ -42,7 +45,7 @@ function listMissingReminders(reminders: readonly Reminder[], others: readonly R
 export function createReminderSynchronizer({
   clock,
   notificationScheduler,
-}: ReminderContext): (reminders: readonly Reminder[]) => Promise<void> {
+}: ServiceContext): (reminders: readonly Reminder[]) => Promise<void> {
   const mutex = new Mutex();
   // Null while the device's schedule is unknown: at launch and after a failed call.
   let scheduledReminders: readonly Reminder[] | null = null;

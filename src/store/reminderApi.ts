@@ -1,4 +1,4 @@
-import { listReminders } from '../services/reminderService';
+import { listPermittedReminders } from '../services/reminderService';
 import { baseApi, createQueryFn } from './baseApi';
 
 export const reminderApi = baseApi.injectEndpoints({
@@ -14,7 +14,7 @@ export const reminderApi = baseApi.injectEndpoints({
       invalidatesTags: ['NotificationPermission'],
     }),
     listReminders: build.query({
-      queryFn: createQueryFn(listReminders),
+      queryFn: createQueryFn(listPermittedReminders),
       providesTags: ['Subscription', 'Loan', 'NotificationPermission'],
     }),
   }),

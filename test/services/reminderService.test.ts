@@ -1,5 +1,8 @@
 import { parseReminderId } from '../../src/domain/reminder';
-import { createReminderSynchronizer, listReminders } from '../../src/services/reminderService';
+import {
+  createReminderSynchronizer,
+  listPermittedReminders,
+} from '../../src/services/reminderService';
 import { markSubscriptionPaid } from '../../src/services/subscriptionService';
 import { saveTestLoan } from '../helpers/loanFixtures';
 import { saveTestRule, saveTestSubscription } from '../helpers/scheduleFixtures';
@@ -17,7 +20,7 @@ beforeEach(async () => {
 
 /** Resolves with the scheduled notifications, soonest first. */
 async function rebuildReminders() {
-  await syncReminders(await listReminders(context));
+  await syncReminders(await listPermittedReminders(context));
   return [...scheduler.scheduled.values()].sort((first, second) => first.date - second.date);
 }
 
@@ -123,7 +126,7 @@ test('replaces only the reminder of a paid occurrence', async () => {
 
 test('applies overlapping calls in order', async () => {
   await saveTestSubscription(context);
-  const reminders = await listReminders(context);
+  const reminders = await listPermittedReminders(context);
 
   await Promise.all([syncReminders(reminders), syncReminders([])]);
 

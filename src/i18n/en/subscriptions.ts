@@ -44,11 +44,11 @@ export const subscriptions = {
     seeAllPayments: 'See all {{count, number}}',
     totalPaid: 'Paid since {{date}}',
     noPaymentsTitle: 'No payments yet',
-    noPaymentsMessage: 'Expenses you add with “Mark paid” appear here.',
+    noPaymentsMessage: 'Expenses from “Mark paid” show here.',
   },
   actions: {
     pause: 'Pause',
-    pauseDescription: 'Stops reminders and leaves it out of your costs',
+    pauseDescription: 'Stops reminders until you resume it',
     paused: '{{name}} paused',
     resume: 'Resume',
     resumeDescription: 'Picks up from the next due date',

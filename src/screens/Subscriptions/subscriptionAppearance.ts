@@ -2,7 +2,7 @@ import type { IconName } from '../../components/Icon';
 import { RECORD_COLORS } from '../../domain/category';
 import type { SubscriptionStatus } from '../../domain/subscription';
 import { normalizeText } from '../../domain/text';
-import type { Tone } from '../../theme/palette';
+import type { ColorName, Tone } from '../../theme/palette';
 
 export const STATUS_TONES: Record<SubscriptionStatus, Tone> = {
   overdue: 'danger',
@@ -10,6 +10,14 @@ export const STATUS_TONES: Record<SubscriptionStatus, Tone> = {
   paid: 'success',
   scheduled: 'info',
   inactive: 'neutral',
+};
+
+export const DUE_TEXT_COLORS: Record<SubscriptionStatus, ColorName> = {
+  overdue: 'danger',
+  upcoming: 'warning',
+  paid: 'textMuted',
+  scheduled: 'textMuted',
+  inactive: 'textMuted',
 };
 
 interface KeywordIcon {

@@ -14,6 +14,7 @@ import {
 import { useTranslate } from '../../../i18n/useTranslate';
 import { useToday } from '../../../store/hooks';
 import { useAppTheme } from '../../../theme/appTheme';
+import { DUE_TEXT_COLORS } from '../subscriptionAppearance';
 import { StatusBadge } from './StatusBadge';
 import { SubscriptionTile } from './SubscriptionTile';
 
@@ -38,7 +39,7 @@ function SubscriptionFacts({ subscription }: { subscription: Subscription }) {
       label: t('subscriptions.yearlyCost'),
       value: <Amount amount={yearlyCost} maxWidthRatio={0.36} />,
     },
-    { label: t('subscriptions.detail.reminder'), value: reminderText },
+    { label: t('subscriptions.detail.reminder'), value: isActive ? reminderText : '—' },
     { label: t('common.category'), value: getCategory(subscription.categoryId).name },
     {
       label: t('common.paymentMethod'),
@@ -73,12 +74,12 @@ export function SubscriptionOverview({ subscription }: { subscription: Subscript
         </View>
       </View>
       <View style={tw`flex-row items-center gap-2`}>
-        <StatusBadge status={status} />
-        <Text variant="caption" color="textMuted" style={tw`flex-1`}>
+        <Text variant="caption" weight="medium" color={DUE_TEXT_COLORS[status]} style={tw`flex-1`}>
           {subscription.isActive
             ? formatDueDate(subscription.nextDueDate)
             : t('subscriptions.detail.pausedNote')}
         </Text>
+        <StatusBadge status={status} />
       </View>
       <Divider />
       <SubscriptionFacts subscription={subscription} />

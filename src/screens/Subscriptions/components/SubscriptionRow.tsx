@@ -11,8 +11,7 @@ import { Text } from '../../../components/Text';
 import type { Subscription, SubscriptionStatus } from '../../../domain/subscription';
 import { useTranslate } from '../../../i18n/useTranslate';
 import { useAppTheme } from '../../../theme/appTheme';
-import { TONE_COLOR_NAMES } from '../../../theme/palette';
-import { STATUS_TONES } from '../subscriptionAppearance';
+import { DUE_TEXT_COLORS } from '../subscriptionAppearance';
 import { StatusBadge } from './StatusBadge';
 import { SubscriptionTile } from './SubscriptionTile';
 
@@ -65,12 +64,7 @@ export function PayableSubscriptionCard({
     <ListCard>
       <SubscriptionRow subscription={subscription} status={status} />
       <View style={tw`flex-row items-center gap-2 pl-4`}>
-        <Text
-          variant="caption"
-          weight="medium"
-          color={TONE_COLOR_NAMES[STATUS_TONES[status]].text}
-          style={tw`flex-1`}
-        >
+        <Text variant="caption" weight="medium" color={DUE_TEXT_COLORS[status]} style={tw`flex-1`}>
           {formatDueDate(subscription.nextDueDate)}
         </Text>
         <Button
