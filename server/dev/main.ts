@@ -28,7 +28,11 @@ async function runDevServer(): Promise<void> {
   const googleFake = createGoogleFake();
   process.once('exit', () => googleFake.drive.removeStorage());
   const googleFakePort = Number(process.env.GOOGLE_FAKE_PORT || DEFAULT_GOOGLE_FAKE_PORT);
-  const googleServer = await startHttpServer(allowAnyOrigin(googleFake.app), googleFakePort);
+  const googleServer = await startHttpServer(
+    allowAnyOrigin(googleFake.app),
+    googleFakePort,
+    process.env.HOST,
+  );
 
   // The secrets and the fake's accounts last one run, so a token from an earlier run gets a 401.
   const config = parseConfig({
@@ -36,7 +40,11 @@ async function runDevServer(): Promise<void> {
     ...createDevEnvironment(databaseUrl, googleServer.port),
   });
   const context = createAppContext(config);
-  const server = await startHttpServer(allowAnyOrigin(createApp(context)), config.PORT);
+  const server = await startHttpServer(
+    allowAnyOrigin(createApp(context)),
+    config.PORT,
+    process.env.HOST,
+  );
   console.log(
     `Backup server on http://localhost:${server.port}, ` +
       `Google fake on http://localhost:${googleServer.port}`,

@@ -1,6 +1,4 @@
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 /** A calendar date in the user's time zone, as `YYYY-MM-DD`. Compares correctly as a string. */
 export type LocalDate = string;
@@ -15,6 +13,7 @@ export interface DateRange {
   endDate: LocalDate;
 }
 
+const MS_PER_DAY = 86_400_000;
 const LOCAL_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
 export function toLocalDate(instant: Date): LocalDate {
@@ -52,22 +51,25 @@ export function isValidLocalDate(text: string): boolean {
   return day <= 28 || day <= countDaysInMonth(getMonth(text));
 }
 
+// Day arithmetic uses UTC, because a time zone can omit a whole date (Pacific/Apia, 2011-12-30).
 export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(toInstant(date), dayCount));
+  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
 /** Clamps to the last day of a shorter month. */
 export function addMonthsToDate(date: LocalDate, monthCount: number): LocalDate {
-  return toLocalDate(addMonths(toInstant(date), monthCount));
+  const month = addMonthsToMonth(getMonth(date), monthCount);
+  const day = Math.min(getDayOfMonth(date), countDaysInMonth(month));
+  return `${month}-${String(day).padStart(2, '0')}`;
 }
 
 export function addMonthsToMonth(month: Month, monthCount: number): Month {
-  return getMonth(addMonthsToDate(`${month}-01`, monthCount));
+  return getMonth(toLocalDate(addMonths(toInstant(`${month}-15`), monthCount)));
 }
 
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return differenceInCalendarDays(toInstant(endDate), toInstant(startDate));
+  return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 }
 
 /** Counts month boundaries and ignores the day. Accepts months or dates. */
