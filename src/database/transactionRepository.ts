@@ -7,6 +7,12 @@ import { buildFilterCondition } from './transactionFilterSql';
 /** The keyset position of the last row of the previous page. */
 export type TransactionCursor = Pick<StoredTransaction, 'date' | 'sequence'>;
 
+/** The fields that a bulk edit changes. */
+export type TransactionAssignment = Pick<
+  Transaction,
+  'id' | 'categoryId' | 'paymentMethodId' | 'updatedAt'
+>;
+
 type TransactionRow = Omit<StoredTransaction, 'receiptPaths'> & { receiptPaths: string };
 
 const SELECT_TRANSACTIONS = `
@@ -86,6 +92,23 @@ export function listTransactions(
   );
 }
 
+/** The last `limit` matching transactions down to and including `cursor`, newest first. */
+export function listTransactionsUpTo(
+  executor: SqlExecutor,
+  filter: TransactionFilter,
+  { limit, cursor }: { limit: number; cursor: TransactionCursor },
+): Promise<StoredTransaction[]> {
+  const condition = buildFilterCondition(filter);
+  return selectTransactions(
+    executor,
+    `WHERE sequence IN (
+       SELECT sequence FROM transactions WHERE ${condition.sql} AND (date, sequence) >= (?, ?)
+       ORDER BY date, sequence LIMIT ?)
+     ORDER BY date DESC, sequence DESC`,
+    [...condition.parameters, cursor.date, cursor.sequence, limit],
+  );
+}
+
 export function listTransactionsByIds(
   executor: SqlExecutor,
   ids: readonly string[],
@@ -119,6 +142,21 @@ export async function updateTransactionRow(
     ...toColumnValues(transaction),
     transaction.id,
   ]);
+}
+
+/** Sets the category and payment method of each transaction in one statement. */
+export async function updateTransactionAssignments(
+  executor: SqlExecutor,
+  assignments: readonly TransactionAssignment[],
+): Promise<void> {
+  await executor.run(
+    `UPDATE transactions
+     SET category_id = assignment.value ->> 'categoryId',
+       payment_method_id = assignment.value ->> 'paymentMethodId',
+       updated_at = assignment.value ->> 'updatedAt'
+     FROM json_each(?) AS assignment WHERE transactions.id = assignment.value ->> 'id'`,
+    [JSON.stringify(assignments)],
+  );
 }
 
 export async function deleteTransactionRows(

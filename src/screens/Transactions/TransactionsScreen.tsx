@@ -1,7 +1,5 @@
-import { ScrollScreen } from '../../components/Screen';
-import { useTranslate } from '../../i18n/useTranslate';
+import { TransactionBrowser } from './components/TransactionBrowser';
 
 export function TransactionsScreen() {
-  const t = useTranslate();
-  return <ScrollScreen title={t('navigation.Transactions')}>{null}</ScrollScreen>;
+  return <TransactionBrowser navigationButton="menu" />;
 }

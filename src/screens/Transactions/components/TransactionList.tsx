@@ -1,0 +1,91 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { CardSegment } from '../../../components/Card';
+import { useWriteAction } from '../../../components/hooks/useWriteAction';
+import { DayLabel } from '../../../components/records/DayLabel';
+import { useDeleteTransactions } from '../../../components/records/useDeleteTransactions';
+import { useScrollEndPadding } from '../../../components/Screen';
+import { buildListItems, type TransactionListItem } from '../../../domain/transactionWindow';
+import type { SearchResult } from '../../../services/transactionSearchService';
+import { useAppTheme } from '../../../theme/appTheme';
+import { GUTTER } from '../../../theme/tokens';
+import type { Selection } from '../hooks/useSelection';
+import { useTransactionWindow } from '../hooks/useTransactionWindow';
+import { QueryPlaceholder } from './ListPlaceholder';
+import { ResultSummary } from './ResultSummary';
+import { TransactionListRow } from './TransactionListRow';
+
+/** In viewport heights. */
+const PREFETCH_DISTANCE = 1.5;
+
+const getItemKey = (item: TransactionListItem) => item.key;
+const getItemKind = (item: TransactionListItem) => item.kind;
+
+interface TransactionListProps {
+  result: SearchResult;
+  selection: Selection;
+}
+
+export function TransactionList({ result, selection }: TransactionListProps) {
+  const { tw } = useAppTheme();
+  const paddingBottom = useScrollEndPadding({ hasFab: !selection.isActive });
+  const runWrite = useWriteAction();
+  const deleteTransactions = useDeleteTransactions();
+  const { query, loadPage } = useTransactionWindow(result.filter);
+  const items = useMemo(() => query.data && buildListItems(query.data), [query.data]);
+  // Held by id and outside the rows, so that a recycled row never inherits it.
+  const [swipedId, setSwipedId] = useState<string | null>(null);
+
+  const listRef = useRef<FlashListRef<TransactionListItem>>(null);
+  const requestedFilterKey = JSON.stringify(result.filter);
+  const loadedFilterKey = JSON.stringify(query.data?.filter);
+  // Runs again when the rows arrive, because FlashList follows a row that both results contain.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [requestedFilterKey, loadedFilterKey]);
+
+  function renderItem({ item }: { item: TransactionListItem }) {
+    if (item.kind === 'summary') return <ResultSummary result={result} />;
+    if (item.kind === 'day') {
+      return (
+        <View style={tw`pt-3 pb-2`}>
+          <DayLabel date={item.date} netAmount={item.netAmount} />
+        </View>
+      );
+    }
+    const { transaction } = item;
+    return (
+      <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+        <TransactionListRow
+          transaction={transaction}
+          selection={selection}
+          isSwiped={transaction.id === swipedId}
+          onSwipedIdChange={setSwipedId}
+          onDelete={() => runWrite(() => deleteTransactions([transaction.id]))}
+        />
+      </CardSegment>
+    );
+  }
+
+  if (query.error || items === undefined) return <QueryPlaceholder query={query} />;
+  return (
+    <FlashList
+      ref={listRef}
+      testID="transaction-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemKind}
+      onStartReached={() => loadPage('newer')}
+      onStartReachedThreshold={PREFETCH_DISTANCE}
+      onEndReached={() => loadPage('older')}
+      onEndReachedThreshold={PREFETCH_DISTANCE}
+      onScrollBeginDrag={() => setSwipedId(null)}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+    />
+  );
+}
