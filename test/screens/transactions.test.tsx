@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { listTransactions } from '../../src/database/transactionRepository';
 import {
   fillField,
   openDrawerItem,
@@ -71,6 +73,35 @@ describe('list', () => {
     expect(getListedTitles()).toEqual(['Lunch', 'Pay', 'Shop']);
     await pressButton('Undo');
     expect(getListedTitles()).toEqual(['Lunch', 'Pay', 'Shop', 'Taxi']);
+  });
+});
+
+describe('swipe', () => {
+  async function swipeRow({ database }, searchText) {
+    const [{ id }] = await listTransactions(database, { searchText }, { limit: 1 });
+    const events = [
+      { translationX: 0 },
+      { translationX: -60 },
+      { translationX: -160 },
+      { translationX: -160, velocityX: -900 },
+    ];
+    await simulateEvent(() => fireGestureHandler(getByGestureTestId(`swipe-${id}`), events));
+  }
+
+  test('Delete acts on the row that was swiped last', async () => {
+    const context = await openList();
+    await swipeRow(context, 'Lunch');
+    await swipeRow(context, 'Taxi');
+    await pressButton('Delete');
+    await pressButton('Delete');
+    expect(getListedTitles()).toEqual(['Lunch', 'Pay', 'Shop']);
+  });
+
+  test('a row recycled for another transaction is closed', async () => {
+    await swipeRow(await openList(), 'Lunch');
+    expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
+    await fillField(SEARCH_LABEL, 'taxi');
+    expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
   });
 });
 

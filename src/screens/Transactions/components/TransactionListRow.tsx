@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { AccessibilityActionEvent } from 'react-native';
-import { View } from 'react-native';
+import { View, type AccessibilityActionEvent } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { TransactionRow } from '../../../components/records/TransactionRow';
@@ -54,6 +53,12 @@ export function TransactionListRow({
     selection.toggleTransaction(transaction);
   }
 
+  function pressRow() {
+    if (selection.isActive) toggleSelection();
+    // With a mouse, the release that ends a swipe also counts as a press.
+    else if (!isSwiped) editTransaction();
+  }
+
   function runAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
     if (actionName === 'edit') editTransaction();
     if (actionName === 'delete') deleteTransaction();
@@ -81,7 +86,7 @@ export function TransactionListRow({
         aria-checked={selection.isActive ? isSelected : undefined}
         accessibilityActions={selection.isActive ? [] : accessibilityActions}
         onAccessibilityAction={runAccessibilityAction}
-        onPress={selection.isActive ? toggleSelection : editTransaction}
+        onPress={pressRow}
         onLongPress={toggleSelection}
         {...(isSelected && { leading: <SelectedTile />, style: tw`bg-accentSoft` })}
       />
