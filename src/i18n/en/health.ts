@@ -1,1 +1,62 @@
-export const health = {};
+export const health = {
+  notEnoughData: 'Not enough data',
+  summary: {
+    title: '{{month}} check-up',
+    titleSoFar: '{{month}} so far',
+    goodCount_one: '{{count}} of {{total}} looks good',
+    goodCount_other: '{{count}} of {{total}} look good',
+    saved: 'Saved',
+    noIncomeTitle: 'No income in {{month}}',
+    noIncomeMessage: 'Add what you earned, and these six checks will fill in.',
+    addIncome: 'Add income',
+  },
+  share: '{{part}} ÷ {{total}}',
+  shareOfDifference: '({{first}} − {{second}}) ÷ {{total}}',
+  note: 'Loans, subscriptions and the emergency fund are counted as they stand today. Verdicts follow common rules of thumb.',
+  savingsRate: {
+    title: 'Savings rate',
+    formula: 'Income less expenses, divided by income.',
+    good: 'Strong',
+    fair: 'Modest',
+    poor: 'Overspending',
+  },
+  expenseRatio: {
+    title: 'Expense-to-income',
+    formula: 'Expenses divided by income.',
+    good: 'Comfortable',
+    fair: 'Tight',
+    poor: 'Over income',
+  },
+  spendingTrend: {
+    title: 'Spending trend',
+    formula: 'Spending less the previous month’s, divided by the previous month’s.',
+    runningFormula:
+      'Spending so far less the same days last month, divided by those days’ spending.',
+    missing: 'This needs spending in the month before, once the month has begun.',
+    good: 'Under control',
+    fair: 'Creeping up',
+    poor: 'Rising fast',
+  },
+  emergencyFund: {
+    title: 'Emergency fund',
+    formula: 'What you have saved divided by your target, up to 100%.',
+    setUp: 'Set up your fund',
+    good: '$t(emergencyFund.status.secure)',
+    fair: '$t(emergencyFund.status.building)',
+    poor: '$t(emergencyFund.status.low)',
+  },
+  debtToIncome: {
+    title: 'Debt-to-income',
+    formula: 'The monthly instalments of your open loans, divided by income.',
+    good: 'Light',
+    fair: 'Manageable',
+    poor: 'Heavy',
+  },
+  subscriptionBurden: {
+    title: 'Subscription burden',
+    formula: 'What your active subscriptions cost per month, divided by income.',
+    good: 'Light',
+    fair: 'Noticeable',
+    poor: 'Heavy',
+  },
+};
