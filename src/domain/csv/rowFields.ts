@@ -51,8 +51,9 @@ function parseTypeCell(cell: string): RowFields['namedType'] {
   );
 }
 
+// Fixed-width exports pad with NUL, which SQLite treats as the end of a text.
 function readText(cell = ''): string {
-  return unescapeFormula(cell).trim();
+  return unescapeFormula(cell).replaceAll('\0', '').trim();
 }
 
 function joinNoteCells(cells: readonly string[], noteIndexes: readonly number[]): string {
