@@ -76,14 +76,14 @@ test('csv import mapping and questions', async ({ app }) => {
   await app.captureScreenshots('csv-import-columns');
   await app.pressButton('Continue');
 
-  await answerQuestion(app, 'csv-import-question-currency', /^Import them/);
+  await answerQuestion(app, 'csv-import-question-currency', /^Import the same/);
   await answerQuestion(app, 'csv-import-question-date', /^Day first/);
   await answerQuestion(app, 'csv-import-question-decimals', /^A comma/);
   await answerQuestion(app, 'csv-import-question-sign', /^Expenses/);
 });
 
 test('csv export in parts', async ({ app }) => {
-  await openDataScreen(app, '21000');
+  await openDataScreen(app, '10500');
   await app.pressButton('Export CSV');
   await app.pressButton('Share part 1');
   await app.captureScreenshots('csv-export-parts');

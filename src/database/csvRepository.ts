@@ -1,6 +1,7 @@
 import type { DuplicateFields } from '../domain/csv/csvFormat';
 import type { DailyRowCount } from '../domain/csv/exportParts';
 import type { StoredMatch } from '../domain/csv/importPreview';
+import type { ValidRow } from '../domain/csv/rowValidation';
 import type { DateRange } from '../domain/dates';
 import { normalizeText } from '../domain/text';
 import type { Transaction, TransactionFilter } from '../domain/transaction';
@@ -35,26 +36,30 @@ export function listExportRows(
   );
 }
 
-/** One match for each of `rows`, in the same order. */
+/** One match for each of `rows`, in the same order. Only rows without a category get a `categoryId`. */
 export function listStoredMatches(
   executor: SqlExecutor,
-  rows: readonly DuplicateFields[],
+  rows: readonly ValidRow[],
 ): Promise<StoredMatch[]> {
-  const keys = rows.map(({ type, date, amount, note }) => [
+  const keys = rows.map(({ type, date, amount, note, categoryName }) => [
     type,
     date,
     amount,
     normalizeText(note),
+    categoryName === '',
   ]);
+  // Without INDEXED BY, the planner scans a whole day in transactions_by_date for each row.
   return executor.selectAll(
     `SELECT
-       (SELECT count(*) FROM transactions
+       (SELECT count(*) FROM transactions INDEXED BY transactions_by_type
         WHERE transactions.type = value ->> 0 AND date = value ->> 1 AND amount = value ->> 2
           AND normalized_note = value ->> 3) AS duplicateCount,
-       (SELECT category_id FROM transactions
-        WHERE transactions.type = value ->> 0 AND normalized_note = value ->> 3
-          AND normalized_note <> ''
-        ORDER BY date DESC, sequence DESC LIMIT 1) AS categoryId
+       CASE WHEN value ->> 4 THEN
+         (SELECT category_id FROM transactions
+          WHERE transactions.type = value ->> 0 AND normalized_note = value ->> 3
+            AND normalized_note <> ''
+          ORDER BY date DESC, sequence DESC LIMIT 1)
+       END AS categoryId
      FROM json_each(?) ORDER BY key`,
     [JSON.stringify(keys)],
   );

@@ -85,7 +85,7 @@ export async function previewCsvImport(
   const currency = requireRecord(metadata.currency, 'record currency', '1');
 
   await reportProgress(0.2, onProgress);
-  const fieldRows = extractRowFields(table, mapping, currency.code);
+  const fieldRows = extractRowFields({ table, mapping, currency });
 
   await reportProgress(0.5, onProgress);
   const conventions = resolveFileConventions(table, fieldRows, answers, currency);

@@ -14,7 +14,9 @@ const FIVE_TRANSACTIONS = [
 ];
 
 test('acceptance check 9: export, delete all data and import restores the same 5 transactions', async () => {
-  const context = await renderApp({ seed: (seeded) => saveTransactions(seeded, FIVE_TRANSACTIONS) });
+  const context = await renderApp({
+    seed: (seeded) => saveTransactions(seeded, FIVE_TRANSACTIONS),
+  });
   const expectedRows = await listSavedRows(context);
 
   await openDrawerItem('Data');

@@ -72,14 +72,19 @@ test.each(['=1+1', '-5 off', '+44 20', '@home', "'quoted"])(
   },
 );
 
-test.each(['=1+1', '-5 off', "'quoted", "'=1", 'Tea, "Earl Grey"\nand cake', 'a\r\nb\rc', 'a;b;c\t|'])(
-  'the note %j round-trips unchanged',
-  async (note) => {
-    await saveTransactions(context, [{ note }]);
+test.each([
+  '=1+1',
+  '-5 off',
+  "'quoted",
+  "'=1",
+  'Tea, "Earl Grey"\nand cake',
+  'a\r\nb\rc',
+  'a;b;c\t|',
+])('the note %j round-trips unchanged', async (note) => {
+  await saveTransactions(context, [{ note }]);
 
-    expect(await roundTrip(context)).toMatchObject([{ note }]);
-  },
-);
+  expect(await roundTrip(context)).toMatchObject([{ note }]);
+});
 
 test('splits more than 10,000 rows between days', async () => {
   await saveTransactions(context, [
@@ -127,7 +132,11 @@ describe('export then import returns any transactions unchanged', () => {
     await insertPaymentMethods(sourceContext.database, [{ ...custom, id: 'custom' }]);
     await saveTransactions(
       sourceContext,
-      transactions.map((fields) => ({ ...fields, categoryId: fields.type, paymentMethodId: 'custom' })),
+      transactions.map((fields) => ({
+        ...fields,
+        categoryId: fields.type,
+        paymentMethodId: 'custom',
+      })),
     );
     return sourceContext;
   }

@@ -3,7 +3,13 @@ import fc from 'fast-check';
 import { AppError } from '../../src/domain/appError';
 import { readPickedCsvFile, undoCsvImport } from '../../src/services/csvImportService';
 import { loadLedgerMetadata } from '../../src/services/ledgerService';
-import { buildNativeCsv, importCsv, listSavedRows, NATIVE_HEADER, previewCsv } from '../helpers/csv';
+import {
+  buildNativeCsv,
+  importCsv,
+  listSavedRows,
+  NATIVE_HEADER,
+  previewCsv,
+} from '../helpers/csv';
 import { createTestContext, failWrites, saveTransactions } from '../helpers/testContext';
 
 const BUS_FARE = '2025-09-04,expense,2.80,Transport,Card,Bus';
@@ -16,7 +22,9 @@ beforeEach(async () => {
 
 async function listCustomNames() {
   const { categories, paymentMethods } = await loadLedgerMetadata(context.database);
-  return [...categories, ...paymentMethods].filter(({ isBuiltIn }) => !isBuiltIn).map(({ name }) => name);
+  return [...categories, ...paymentMethods]
+    .filter(({ isBuiltIn }) => !isBuiltIn)
+    .map(({ name }) => name);
 }
 
 async function listSavedCategories() {
@@ -31,7 +39,9 @@ describe('categories and payment methods', () => {
   });
 
   test('matches names regardless of case and accents', async () => {
-    const lines = ['FOOD,cash', 'Café,CARD', 'cafe,Card'].map((names) => `2025-09-04,expense,5,${names},`);
+    const lines = ['FOOD,cash', 'Café,CARD', 'cafe,Card'].map(
+      (names) => `2025-09-04,expense,5,${names},`,
+    );
 
     await importCsv(context, buildNativeCsv(...lines));
 
@@ -56,7 +66,9 @@ describe('categories and payment methods', () => {
       { date: '2025-08-01', categoryId: 'fun', note: 'Café Roma' },
     ]);
 
-    const { rows } = await previewCsv(buildNativeCsv('2025-09-04,expense,5,,,CAFE ROMA'), { context });
+    const { rows } = await previewCsv(buildNativeCsv('2025-09-04,expense,5,,,CAFE ROMA'), {
+      context,
+    });
 
     expect(rows[0].category.name).toBe('Groceries');
   });
@@ -164,7 +176,21 @@ test.each([
 
 test('arbitrary bytes never crash the importer or store a row', async () => {
   const fragment = fc.oneof(
-    fc.constantFrom(',', ';', '\t', '"', '\n', '\r', '-', '.', '(', 'expense', '12', '2025', 'sep='),
+    fc.constantFrom(
+      ',',
+      ';',
+      '\t',
+      '"',
+      '\n',
+      '\r',
+      '-',
+      '.',
+      '(',
+      'expense',
+      '12',
+      '2025',
+      'sep=',
+    ),
     fc.string({ unit: 'binary', maxLength: 4 }),
   );
   const text = fc.array(fragment, { maxLength: 80, size: 'max' }).map((parts) => parts.join(''));

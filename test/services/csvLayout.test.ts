@@ -24,7 +24,10 @@ describe('file layout', () => {
     ['mixed line endings', `${NATIVE_HEADER}\r\n${LUNCH}\r${PAY}\n`],
     ['a byte order mark', `\ufeff${CLEAN_CSV}`],
     ['a sep= line', `sep=;\n${CLEAN_CSV.replaceAll(',', ';')}`],
-    ['other header case and spacing', `DATE, Type ,Amount,Category,Payment Method,NOTE\n${LUNCH}\n${PAY}`],
+    [
+      'other header case and spacing',
+      `DATE, Type ,Amount,Category,Payment Method,NOTE\n${LUNCH}\n${PAY}`,
+    ],
     ['reordered columns', CLEAN_CSV.replace(/^(.*),(.*)$/gm, '$2,$1')],
     ['extra columns', `${NATIVE_HEADER},Description,Debit\n${LUNCH},a,1\n${PAY},b,2`],
     ['trailing delimiters', `${NATIVE_HEADER}\n${LUNCH},\n${PAY},`],
@@ -40,12 +43,20 @@ describe('file layout', () => {
     expect(invalidRows).toEqual([]);
     expect(rows).toMatchObject([
       { date: '2025-09-04', type: 'expense', amount: 1250, categoryName: 'Food', note: 'Lunch' },
-      { date: '2025-09-23', type: 'income', amount: 320_000, paymentMethodName: 'Cash', note: 'Pay' },
+      {
+        date: '2025-09-23',
+        type: 'income',
+        amount: 320_000,
+        paymentMethodName: 'Cash',
+        note: 'Pay',
+      },
     ]);
   });
 
   test('finds an unknown header below title rows that have dates', () => {
-    const table = parseTable('Konto;Giro\nSaldo;31.01.2025;9,50\nTag;Text;Betrag;Info\n04.01.2025;Brot;-2,50;x');
+    const table = parseTable(
+      'Konto;Giro\nSaldo;31.01.2025;9,50\nTag;Text;Betrag;Info\n04.01.2025;Brot;-2,50;x',
+    );
 
     expect(table.headers).toEqual(['Tag', 'Text', 'Betrag', 'Info']);
   });
@@ -53,7 +64,10 @@ describe('file layout', () => {
   test('keeps the first row of a file without a header', () => {
     const table = parseTable('2025-09-04,-5.00,Bus\n2025-09-05,-6.00,Tram');
 
-    expect(table).toMatchObject({ headers: ['', '', ''], rows: [{ rowNumber: 1 }, { rowNumber: 2 }] });
+    expect(table).toMatchObject({
+      headers: ['', '', ''],
+      rows: [{ rowNumber: 1 }, { rowNumber: 2 }],
+    });
   });
 
   test('appends a continuation row to the note above it', async () => {
@@ -71,6 +85,7 @@ describe('file layout', () => {
   test.each([
     '2025-09-04,expense,12,50,Food,Card,Lunch',
     '2025-09-04,expense,12,50,Food,Card,',
+    '2025-09-04,expense,12,50,Food,Card',
     '2025-09-04,expense,1,234.50,Food,Card,',
   ])('lists %s as invalid, because an unquoted comma splits its amount', async (line) => {
     const { invalidRows } = await previewCsv(buildNativeCsv(line));

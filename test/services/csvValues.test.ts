@@ -88,7 +88,9 @@ describe('amounts', () => {
   });
 
   test('asks about 4.125 in a KWD file from elsewhere', async () => {
-    const { question } = await previewCsv(buildDatedCsv('Amount', '-4.125'), { currencyCode: 'KWD' });
+    const { question } = await previewCsv(buildDatedCsv('Amount', '-4.125'), {
+      currencyCode: 'KWD',
+    });
 
     expect(question.kind).toBe('decimalSeparator');
   });
@@ -131,6 +133,12 @@ describe('types', () => {
     expect(rows.map(getSignedAmount)).toEqual([-500, 700]);
   });
 
+  test('come from a credit column whose amounts are all negative', async () => {
+    const { rows } = await previewCsv(buildDatedCsv('Debit,Credit', '5,', ',-7', ',-8'));
+
+    expect(rows.map(getSignedAmount)).toEqual([-500, 700, 800]);
+  });
+
   test('are reversed by a flipped sign', async () => {
     const answers = { isSignFlipped: true };
 
@@ -153,6 +161,7 @@ describe('types', () => {
     [['Type,Amount', 'expense,-5', 'expense,-6', 'expense,7'], 'signConflict', '7'],
     [['Type,Amount', 'expense,5', 'expense,6', 'income,-7'], 'signConflict', '-7'],
     [['Debit,Credit', '5,', '6,', '-7,'], 'signConflict', '-7'],
+    [['Note,Debit,Credit', 'a,5,', 'b,6,', 'Shop,Main St,7,'], 'debitAndCredit', 'Main St'],
     [['Debit,Credit', '5,', '6,', '7,8'], 'debitAndCredit', '7'],
     [['Type,Amount', 'expense,5', 'income,6', 'expnse,7'], 'typeInvalid', 'expnse'],
     [['Type,Amount', 'expense,5', 'income,6', ',7'], 'typeMissing', ''],
@@ -211,7 +220,9 @@ describe('text', () => {
   });
 
   test('shortens a bank’s long description between code points', async () => {
-    const { rows } = await previewCsv(buildDatedCsv('Description,Amount', `${'🍞'.repeat(101)},-5`));
+    const { rows } = await previewCsv(
+      buildDatedCsv('Description,Amount', `${'🍞'.repeat(101)},-5`),
+    );
 
     expect(rows[0]).toMatchObject({ note: `${'🍞'.repeat(99)}…`, isTextShortened: true });
   });

@@ -32,12 +32,12 @@ const KNOWN_HEADERS: [ColumnRole, string][] = [
   [
     'debit',
     'debit, debits, debit amount, amount debit, withdrawal, withdrawals, withdrawal amount, ' +
-      'withdrawal amt, outflow, money out, paid out, out, expense, expenses, spent',
+      'withdrawal amt, outflow, money out, paid out, amount out, out, expense, expenses, spent',
   ],
   [
     'credit',
     'credit, credits, credit amount, amount credit, deposit, deposits, deposit amount, ' +
-      'deposit amt, inflow, money in, paid in, in, income, received',
+      'deposit amt, inflow, money in, paid in, amount in, in, income, received',
   ],
   [
     'type',
@@ -61,7 +61,7 @@ const FOREIGN_CURRENCY_HEADER_PATTERN = /original|foreign|local/i;
 function getHeaderKey(header: string): string {
   const currencyMark = findHeaderCurrency(header);
   const text = currencyMark
-    ? header.replace(`in ${currencyMark}`, '').replace(currencyMark, '')
+    ? header.replace(/^(amount|value) in (?!\()/i, '$1 ').replace(currencyMark, '')
     : header;
   return normalizeText(text)
     .replace(/\([dmy\W]+\)$/, '')

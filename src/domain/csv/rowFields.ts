@@ -1,3 +1,4 @@
+import type { RecordCurrency } from '../money';
 import { normalizeText } from '../text';
 import type { TransactionType } from '../transaction';
 import { parseAmountCell, type AmountCell } from './amountCells';
@@ -10,7 +11,7 @@ import { parseDateCell, type DateReadings } from './dateCells';
 /** One row's cells by role, parsed as far as possible without the file's conventions. */
 export interface RowFields {
   rowNumber: number;
-  /** The row's text when it has more cells than the header, and so cannot be trusted. */
+  /** The row's text when an unquoted delimiter has shifted its cells. */
   misalignedText: string | null;
   dateText: string;
   date: DateReadings | null;
@@ -28,7 +29,16 @@ export interface RowFields {
   note: string;
 }
 
+interface RowLayout {
+  table: CsvTable;
+  mapping: ColumnMapping;
+  currency: RecordCurrency;
+}
+
 const NOTE_SEPARATOR = ' · ';
+// What the unused one of a debit and a credit column can hold: a dash, "n/a" or a zero.
+const PLACEHOLDER_PATTERN = /^(?:[^\w０-９]*|n\/a|null|[^\d１-９]*0[^1-9]*)$/i;
+const TEXT_ROLES: readonly unknown[] = ['note', 'category', 'paymentMethod'];
 const EXPENSE_NAMES = 'expense expenses exp debit dr d withdrawal out outflow spending purchase';
 const INCOME_NAMES = 'income credit cr c deposit in inflow refund';
 const TYPES_BY_NAME = new Map<string, RowFields['namedType']>([
@@ -61,14 +71,28 @@ function joinNoteCells(cells: readonly string[], noteIndexes: readonly number[])
   return parts.filter((part, index) => part && parts.indexOf(part) === index).join(NOTE_SEPARATOR);
 }
 
-/** Detects an unquoted delimiter, which shifts cells: the amount `12,50` would be read as 12. */
-function isMisaligned(cells: readonly string[], amountIndex: number, table: CsvTable): boolean {
-  const isAmountSplit =
+/** Detects an unquoted comma in an amount, with which `12,50` would be read as 12. */
+function isAmountSplit(cells: readonly string[], amountIndex: number, layout: RowLayout): boolean {
+  const { table, mapping, currency } = layout;
+  const nextCell = cells[amountIndex + 1] ?? '';
+  const isSplitPossible =
     table.delimiter === ',' &&
-    (cells.length > table.expectedCellCount || table.headers[amountIndex + 1] === '') &&
-    /^\D*\d+(?:\.\d{3})*$/.test(cells[amountIndex] ?? '') &&
-    /^(?:\d{1,3}|\d{3}\.\d+)\D{0,4}$/.test(cells[amountIndex + 1] ?? '');
-  return isAmountSplit || cells.slice(table.expectedCellCount).some((cell) => cell !== '');
+    /^(?:\d{1,3}|\d{3}\.\d+)\D{0,4}$/.test(nextCell) &&
+    /^\D*\d+(?:\.\d{3})*$/.test(cells[amountIndex] ?? '');
+  if (!isSplitPossible) return false;
+  const hasSurplusCell =
+    cells.length > table.expectedCellCount || table.headers[amountIndex + 1] === '';
+  // A row that also omits its last cell has the expected length, and cents in a text column.
+  const hasCentsAsText =
+    currency.decimalCount === 2 &&
+    /^\d\d$/.test(nextCell) &&
+    TEXT_ROLES.includes(mapping[amountIndex + 1]);
+  return hasSurplusCell || hasCentsAsText;
+}
+
+function isMisaligned(cells: readonly string[], amountIndex: number, layout: RowLayout): boolean {
+  const surplusCells = cells.slice(layout.table.expectedCellCount);
+  return surplusCells.some((cell) => cell !== '') || isAmountSplit(cells, amountIndex, layout);
 }
 
 /** Some banks continue a description on the next row and leave its other cells empty. */
@@ -76,11 +100,8 @@ function isContinuation(cells: readonly string[], mapping: ColumnMapping): boole
   return cells.every((cell, index) => cell === '' || mapping[index] === 'note');
 }
 
-export function extractRowFields(
-  table: CsvTable,
-  mapping: ColumnMapping,
-  recordCurrencyCode: string,
-): RowFields[] {
+export function extractRowFields(layout: RowLayout): RowFields[] {
+  const { table, mapping, currency } = layout;
   const amountIndexes = listColumnIndexes(mapping, isAmountRole);
   const noteIndexes = listColumnIndexes(mapping, (role) => role === 'note');
   const headerCurrencies = table.headers.map(findHeaderCurrency);
@@ -88,16 +109,17 @@ export function extractRowFields(
 
   function extractFields(rowNumber: number, cells: readonly string[]): RowFields {
     const getCell = (role: ColumnRole) => cells[mapping.indexOf(role)] ?? '';
-    // The unused one of a debit and a credit column can hold "0.00" or a dash.
-    const nonZeroIndexes = amountIndexes.filter((index) => /[1-9１-９]/.test(cells[index] ?? ''));
+    const nonZeroIndexes = amountIndexes.filter(
+      (index) => !PLACEHOLDER_PATTERN.test(cells[index] ?? ''),
+    );
     const amountIndex = nonZeroIndexes[0] ?? amountIndexes.find((index) => cells[index]) ?? -1;
     const amountText = cells[amountIndex] ?? '';
-    const amount = parseAmountCell(amountText, recordCurrencyCode);
+    const amount = parseAmountCell(amountText, currency.code);
     const dateText = getCell('date');
     const typeText = getCell('type');
     return {
       rowNumber,
-      misalignedText: isMisaligned(cells, amountIndex, table) ? cells.join(table.delimiter) : null,
+      misalignedText: isMisaligned(cells, amountIndex, layout) ? cells.join(table.delimiter) : null,
       dateText,
       date: parseDateCell(dateText),
       amountText,

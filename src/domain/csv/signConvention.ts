@@ -32,6 +32,7 @@ export function detectSignConvention(
   const isIncomeNegative =
     !isNativeFormat &&
     !isExpenseNegative &&
+    expenseRows.length > 0 &&
     incomeRows.length > 1 &&
     countNegative(incomeRows) === incomeRows.length;
 

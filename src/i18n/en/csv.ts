@@ -70,7 +70,8 @@ export const csv = {
     },
     decimalSeparator: {
       title: 'Which mark starts the decimals?',
-      message: '“{{value}}” in row {{rowNumber}} depends on whether it is a point or a comma.',
+      message:
+        'Amounts such as “{{value}}” in row {{rowNumber}} leave open whether it is a point or a comma.',
     },
     sign: {
       title: 'Are these expenses or income?',
@@ -91,16 +92,14 @@ export const csv = {
     decimalComma: 'A comma',
     expense: 'Expenses',
     income: 'Income',
-    import: 'Import them as {{currencyCode}}',
-    skip: 'Skip those rows',
+    import: 'Import the same numbers as {{currencyCode}}',
+    skip: 'Skip rows in another currency',
     reading: 'Reads as {{reading}}',
-    wholeReading: 'Reads as exactly {{integerDigits}}',
-    fractionalReading: 'Reads as {{integerDigits}} and the decimals {{fractionDigits}}',
     noReading: 'That row is skipped',
   },
   reasons: {
     extraCells:
-      'More cells than the header in “{{value}}”. Put quotes around any that has a comma.',
+      'The cells of “{{value}}” don’t line up with the header. Put quotes around any value with a comma.',
     transfer: '“{{value}}” is a move between your own accounts.',
     otherCurrency: 'The amount is in {{value}}.',
     dateMissing: 'The date is missing.',

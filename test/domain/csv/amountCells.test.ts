@@ -46,10 +46,20 @@ describe('parseAmountCell', () => {
     expect(parseAmountCell(cell, 'EUR').currencyMark).toBe(expectedMark);
   });
 
-  test.each(['', 'n/a', '5k', '12%', '1E+12', '1.2.3', '1,23,4', '--5', '(5', '5-3', 'about 5', '5 5'])(
-    'returns null for "%s"',
-    (cell) => {
-      expect(parseAmountCell(cell, 'EUR')).toBeNull();
-    },
-  );
+  test.each([
+    '',
+    'n/a',
+    '5k',
+    '12%',
+    '1E+12',
+    '1.2.3',
+    '1,23,4',
+    '--5',
+    '(5',
+    '5-3',
+    'about 5',
+    '5 5',
+  ])('returns null for "%s"', (cell) => {
+    expect(parseAmountCell(cell, 'EUR')).toBeNull();
+  });
 });

@@ -11,6 +11,7 @@ describe('mapHeaders', () => {
     ['Txn Date,Withdrawal (INR),Deposit (INR)', ['date', 'debit', 'credit']],
     ['Date,Payee,Memo,Outflow,Inflow', ['date', 'note', 'note', 'debit', 'credit']],
     ['Date,Amount in EUR,Transaction Type,Category', ['date', 'amount', 'type', 'category']],
+    ['Date,Money out GBP,Money in GBP', ['date', 'debit', 'credit']],
     ['Value Date,Booking Date,Original Amount,Amount', [null, 'date', null, 'amount']],
     ['Date (DD/MM/YYYY),Paid out (£),Paid in (£)', ['date', 'debit', 'credit']],
   ])('maps %s', (header, expectedMapping) => {
@@ -29,7 +30,11 @@ describe('mapHeaders', () => {
 test('detectColumnMapping finds a currency column by its values', () => {
   const rows = [{ cells: ['2025-09-04', '5', 'SEK'] }];
 
-  expect(detectColumnMapping(['Datum', 'Belopp', 'Valuta'], rows)).toEqual([null, null, 'currency']);
+  expect(detectColumnMapping(['Datum', 'Belopp', 'Valuta'], rows)).toEqual([
+    null,
+    null,
+    'currency',
+  ]);
 });
 
 describe('assignColumnRole', () => {
@@ -42,6 +47,10 @@ describe('assignColumnRole', () => {
   });
 
   test('replaces debit and credit columns with an amount column', () => {
-    expect(assignColumnRole(['debit', 'credit', null], 2, 'amount')).toEqual([null, null, 'amount']);
+    expect(assignColumnRole(['debit', 'credit', null], 2, 'amount')).toEqual([
+      null,
+      null,
+      'amount',
+    ]);
   });
 });

@@ -36,19 +36,17 @@ export function QuestionStep({ question, onAnswer, onEditColumns }: QuestionStep
   const t = useTranslate();
   const { colors } = useAppTheme();
   const { formatDate } = useDates();
-  const { currency } = useLedger();
+  const { currency, moneyFormatter } = useLedger();
   const [selectedChoice, setSelectedChoice] = useState<QuestionChoice | null>(null);
 
   function describeReading({ reading }: QuestionChoice): string | undefined {
     if (reading === undefined) return undefined;
     if (reading === null) return t('csv.choices.noReading');
-    if (question.kind === 'dateOrder') {
-      return t('csv.choices.reading', { reading: formatDate(reading, 'long') });
-    }
-    const [integerDigits = '', fractionDigits] = reading.split('.');
-    return fractionDigits === undefined
-      ? t('csv.choices.wholeReading', { integerDigits })
-      : t('csv.choices.fractionalReading', { integerDigits, fractionDigits });
+    const readingText =
+      question.kind === 'dateOrder'
+        ? formatDate(reading, 'long')
+        : reading.replace('.', moneyFormatter.decimalSeparator);
+    return t('csv.choices.reading', { reading: readingText });
   }
 
   return (
