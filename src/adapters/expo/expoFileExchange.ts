@@ -4,6 +4,9 @@ import { shareAsync } from 'expo-sharing';
 
 import type { DocumentPicker, FileSharer, PdfRenderer } from '../fileExchange';
 
+// Android takes its margins from the document's @page rule.
+const IOS_PAGE_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+
 export const expoDocumentPicker: DocumentPicker = {
   async pickDocument() {
     // Android providers label CSV and zip files inconsistently, so callers validate the content.
@@ -18,5 +21,6 @@ export const expoFileSharer: FileSharer = {
 };
 
 export const expoPdfRenderer: PdfRenderer = {
-  renderPdf: async (html, pageSize) => (await printToFileAsync({ html, ...pageSize })).uri,
+  renderPdf: async (html, pageSize) =>
+    (await printToFileAsync({ html, ...pageSize, margins: IOS_PAGE_MARGINS })).uri,
 };

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { listCategorySlices, MAX_SLICE_COUNT } from '../../domain/categorySlices';
 import type { DateRange } from '../../domain/dates';
-import { sumAmounts } from '../../domain/money';
 import type { TransactionType } from '../../domain/transaction';
 import { useTranslate } from '../../i18n/useTranslate';
 import type { Breakdown, CategoryShare } from '../../services/breakdownService';
 import { useAppTheme } from '../../theme/appTheme';
-import { TONE_COLOR_NAMES } from '../../theme/palette';
 import { Amount } from '../Amount';
 import { Button } from '../Button';
 import { ListCard } from '../Card';
@@ -17,33 +16,14 @@ import { useShareText } from '../hooks/useShareText';
 import { ListRow } from '../ListRow';
 import { CategoryTile } from '../records/CategoryTile';
 import { SectionLabel } from '../SectionLabel';
-import { Text } from '../Text';
-import { getChangeKey, getChangeTone } from './changeAppearance';
-import { DonutChart, type DonutSlice } from './DonutChart';
-
-const MAX_SLICE_COUNT = 6;
+import { ChangeText } from './ChangeText';
+import { DonutChart } from './DonutChart';
 
 export interface BreakdownProps {
   title: string;
   type: TransactionType;
   period: DateRange;
   breakdown: Breakdown;
-}
-
-function useCategorySlices(categories: CategoryShare[]): DonutSlice[] {
-  const t = useTranslate();
-  const { colors } = useAppTheme();
-  const { getCategory } = useLedger();
-  const slices = categories.map(({ id, amount }) => {
-    const { name, color } = getCategory(id);
-    return { id, amount, color, label: name };
-  });
-  if (slices.length <= MAX_SLICE_COUNT) return slices;
-  const amount = sumAmounts(slices.slice(MAX_SLICE_COUNT - 1), (slice) => slice.amount);
-  return [
-    ...slices.slice(0, MAX_SLICE_COUNT - 1),
-    { id: 'remainder', label: t('common.everythingElse'), amount, color: colors.neutralFill },
-  ];
 }
 
 function CategoryShareRow({
@@ -56,7 +36,6 @@ function CategoryShareRow({
   const navigation = useNavigation();
   const formatShare = useShareText(breakdown.total);
   const category = useLedger().getCategory(share.id);
-  const { changePercent } = share;
   return (
     <ListRow
       title={category.name}
@@ -65,15 +44,7 @@ function CategoryShareRow({
       trailing={
         <>
           <Amount amount={share.amount} />
-          {changePercent !== null && (
-            <Text
-              variant="caption"
-              weight="medium"
-              color={TONE_COLOR_NAMES[getChangeTone(type, changePercent)].text}
-            >
-              {t(getChangeKey(changePercent), { percent: Math.abs(changePercent) })}
-            </Text>
-          )}
+          <ChangeText type={type} changePercent={share.changePercent} />
         </>
       }
       onPress={() =>
@@ -88,7 +59,11 @@ export function CategoryBreakdown(props: BreakdownProps) {
   const t = useTranslate();
   const { tw } = useAppTheme();
   const { categories } = props.breakdown;
-  const slices = useCategorySlices(categories);
+  const slices = listCategorySlices(
+    categories,
+    useLedger().getCategory,
+    t('common.everythingElse'),
+  );
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleCategories = isExpanded ? categories : categories.slice(0, MAX_SLICE_COUNT);
   return (

@@ -3,6 +3,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 import Svg from 'react-native-svg';
 import { VictoryPie } from 'victory-native';
 
+import type { ChartSlice } from '../../domain/categorySlices';
 import { sumAmounts } from '../../domain/money';
 import { useAppTheme } from '../../theme/appTheme';
 import { FadeInView } from '../FadeInView';
@@ -14,21 +15,13 @@ const SIZE = 132;
 const RADIUS = SIZE / 2;
 const INNER_RADIUS = 45;
 
-export interface DonutSlice {
-  id: string;
-  label: string;
-  /** Positive. */
-  amount: number;
-  color: string;
-}
-
-function findSliceAt(slices: readonly DonutSlice[], turnRatio: number): DonutSlice | undefined {
+function findSliceAt(slices: readonly ChartSlice[], turnRatio: number): ChartSlice | undefined {
   let remainingAmount = turnRatio * sumAmounts(slices, ({ amount }) => amount);
   return slices.find(({ amount }) => (remainingAmount -= amount) <= 0);
 }
 
 /** A ring with a legend. A tap on the ring shows that slice's share in the centre. */
-export function DonutChart({ title, slices }: { title: string; slices: readonly DonutSlice[] }) {
+export function DonutChart({ title, slices }: { title: string; slices: readonly ChartSlice[] }) {
   const { tw } = useAppTheme();
   const money = useMoney();
   const formatShare = useShareText(sumAmounts(slices, ({ amount }) => amount));

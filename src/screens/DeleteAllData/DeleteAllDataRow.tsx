@@ -4,6 +4,7 @@ import { IconTile } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useTranslate } from '../../i18n/useTranslate';
 import { useAppTheme } from '../../theme/appTheme';
+import { BackUpFirstButton } from './BackUpFirstButton';
 import { useDeleteAllData } from './useDeleteAllData';
 
 export function DeleteAllDataRow() {
@@ -14,7 +15,7 @@ export function DeleteAllDataRow() {
   const deleteAllData = useDeleteAllData();
 
   async function deleteAndShowHome() {
-    if (!(await deleteAllData(null))) return false;
+    if (!(await deleteAllData(<BackUpFirstButton />))) return false;
     openDrawerScreen('Home');
     return { text: t('deleteAllData.done') };
   }

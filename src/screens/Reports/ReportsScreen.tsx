@@ -1,7 +1,48 @@
+import { useState } from 'react';
+
+import { useFocusedQueryOptions } from '../../components/hooks/useIsScreenFocused';
+import { useSelectedMonth } from '../../components/hooks/useSelectedMonth';
+import { MonthStepper, YearStepper } from '../../components/PeriodStepper';
+import { QueryContent } from '../../components/QueryContent';
 import { ScrollScreen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { getPeriodYear, type ReportPeriod } from '../../domain/reportPeriod';
 import { useTranslate } from '../../i18n/useTranslate';
+import { useToday } from '../../store/hooks';
+import { useGetReportQuery } from '../../store/reportApi';
+import { ExportButtons } from './components/ExportButtons';
+import { ReportContent } from './components/ReportContent';
+
+const UNITS = ['month', 'year'] as const;
 
 export function ReportsScreen() {
   const t = useTranslate();
-  return <ScrollScreen title={t('navigation.Reports')}>{null}</ScrollScreen>;
+  const [unit, setUnit] = useState<ReportPeriod['unit']>('month');
+  const [month, setMonth] = useSelectedMonth();
+  const period = { unit, month };
+  const query = useGetReportQuery({ period, today: useToday() }, useFocusedQueryOptions());
+  return (
+    <ScrollScreen
+      title={t('navigation.Reports')}
+      scrollKey={unit}
+      toolbar={
+        <SegmentedControl
+          choices={UNITS.map((value) => ({ value, label: t(`reports.units.${value}`) }))}
+          value={unit}
+          onChange={setUnit}
+        />
+      }
+      footer={query.data && !query.isError && <ExportButtons report={query.data} />}
+    >
+      {unit === 'month' ? (
+        <MonthStepper month={month} onChange={setMonth} />
+      ) : (
+        <YearStepper
+          year={getPeriodYear(period)}
+          onChange={(year) => setMonth(`${year}${month.slice(4)}`)}
+        />
+      )}
+      <QueryContent query={query}>{(report) => <ReportContent report={report} />}</QueryContent>
+    </ScrollScreen>
+  );
 }

@@ -1,0 +1,26 @@
+import { addMonthsToMonth, getMonthRange, getYearRange, type DateRange, type Month } from './dates';
+
+/** For a year, `month` is any month of it, so that switching the unit keeps the selection. */
+export interface ReportPeriod {
+  unit: 'month' | 'year';
+  month: Month;
+}
+
+export function getPeriodYear({ month }: ReportPeriod): number {
+  return Number(month.slice(0, 4));
+}
+
+export function getPeriodRange(period: ReportPeriod): DateRange {
+  return period.unit === 'month'
+    ? getMonthRange(period.month)
+    : getYearRange(getPeriodYear(period));
+}
+
+export function getPreviousPeriod({ unit, month }: ReportPeriod): ReportPeriod {
+  return { unit, month: addMonthsToMonth(month, unit === 'month' ? -1 : -12) };
+}
+
+/** "May 2026" or "2026". */
+export function formatPeriod(period: ReportPeriod, formatMonth: (month: Month) => string): string {
+  return period.unit === 'month' ? formatMonth(period.month) : String(getPeriodYear(period));
+}

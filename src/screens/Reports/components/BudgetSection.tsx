@@ -1,0 +1,3 @@
+export function BudgetSection(_props: { report: unknown }) {
+  return null;
+}

@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native';
+
+import { openDrawerItem, pressButton, pressByRole, renderApp } from '../helpers/renderApp';
+import { saveTransactions } from '../helpers/testContext';
+
+async function openReports() {
+  const context = await renderApp({
+    seed: (context) =>
+      saveTransactions(context, [
+        { type: 'income', amount: 100_000 },
+        { amount: 25_000 },
+        { amount: 5000, date: '2026-01-10' },
+      ]),
+  });
+  await openDrawerItem('Reports');
+  return context;
+}
+
+test('Reports opens on the current month', async () => {
+  await openReports();
+
+  expect(screen.getByTestId('report-savings')).toHaveTextContent('Saved in May 2026€750.00');
+});
+
+test('the Year tab covers every month', async () => {
+  await openReports();
+
+  await pressByRole('tab', 'Year');
+
+  expect(screen.getByTestId('report-savings')).toHaveTextContent('Saved in 2026€700.00');
+});
+
+test('a month without transactions shows the empty state', async () => {
+  await openReports();
+
+  await pressButton('Previous month');
+
+  expect(screen.getByText('Nothing in April 2026')).toBeOnTheScreen();
+});
+
+test('Export PDF opens the share sheet', async () => {
+  const { fileSharer } = await openReports();
+
+  await pressButton('Export PDF');
+
+  expect(fileSharer.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]);
+});
+
+test('a failed export says so', async () => {
+  const { pdfRenderer, crashReporter } = await openReports();
+  crashReporter.captureError.mockImplementation(() => undefined);
+  pdfRenderer.renderPdf = () => Promise.reject(new Error('printing failed'));
+
+  await pressButton('Export PDF');
+
+  expect(screen.getByText(/The report could not be exported/)).toBeOnTheScreen();
+});
