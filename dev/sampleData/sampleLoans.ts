@@ -1,12 +1,27 @@
-import { suggestInstallmentAmount } from '../../src/domain/amortization';
+import {
+  calculateAmortizationSchedule,
+  suggestInstallmentAmount,
+} from '../../src/domain/amortization';
 import { LOAN_CATEGORY_ID } from '../../src/domain/category';
-import { addMonthsToDate, addMonthsToMonth, getMonth } from '../../src/domain/dates';
-import { countInstallmentsDueBy, getInstallmentDate } from '../../src/domain/loan';
+import {
+  addMonthsToDate,
+  addMonthsToMonth,
+  getMonth,
+  type LocalDate,
+} from '../../src/domain/dates';
+import {
+  countInstallmentsDueBy,
+  createPaymentExpense,
+  getInstallmentDate,
+  type Loan,
+} from '../../src/domain/loan';
+import type { TransactionInput } from '../../src/domain/transaction';
 import { recordLoanPayment, saveLoan } from '../../src/services/loanService';
 import { getToday, type RecordContext } from '../../src/services/serviceContext';
+import { createTransactions } from '../../src/services/transactionService';
 
-/** Matches the span of the sample transactions. Older instalments are entered as already paid. */
-const RECORDED_MONTH_COUNT = 24;
+/** Matches the span of the sample transactions. Older instalments have no expense. */
+const EXPENSE_MONTH_COUNT = 24;
 
 const SAMPLE_LOANS = [
   {
@@ -29,32 +44,43 @@ const SAMPLE_LOANS = [
   },
 ];
 
-/** Two open loans and a closed one, each with every instalment up to today paid. */
+function listPastExpenses(loan: Loan, earliestDate: LocalDate): TransactionInput[] {
+  return calculateAmortizationSchedule(loan, loan.paidInstallmentCount)
+    .map(({ number, amount }) =>
+      createPaymentExpense(loan, amount, getInstallmentDate(loan, number)),
+    )
+    .filter((expense) => expense.date >= earliestDate);
+}
+
+/**
+ * Two open loans and a closed one, each with every instalment up to today paid. Only the latest
+ * payment goes through `recordLoanPayment`; inserting the rest in bulk keeps the preview quick.
+ */
 export async function addSampleLoans(context: RecordContext): Promise<void> {
   const today = getToday(context.clock);
+  const earliestExpenseDate = addMonthsToDate(today, -EXPENSE_MONTH_COUNT);
+  const pastExpenses: TransactionInput[] = [];
   for (const { name, ageInMonths, day, terms } of SAMPLE_LOANS) {
     const startDate = `${addMonthsToMonth(getMonth(today), -ageInMonths)}-${day}`;
-    const recordingStartDate = addMonthsToDate(today, -RECORDED_MONTH_COUNT);
+    const dueCount = Math.min(terms.monthCount, countInstallmentsDueBy({ startDate }, today));
     const input = {
       ...terms,
       name,
       startDate,
       installmentAmount: suggestInstallmentAmount(terms),
-      paidInstallmentCount: countInstallmentsDueBy({ startDate }, recordingStartDate),
+      paidInstallmentCount: dueCount - 1,
       categoryId: LOAN_CATEGORY_ID,
       paymentMethodId: 'bank-transfer',
       isCountedInNetWorth: true,
     };
     const loanId = await saveLoan(context, { input });
-
-    const dueCount = Math.min(terms.monthCount, countInstallmentsDueBy(input, today));
-    for (let number = input.paidInstallmentCount + 1; number <= dueCount; number += 1) {
-      await recordLoanPayment(context, {
-        loanId,
-        installmentNumber: number,
-        paidDate: getInstallmentDate(input, number),
-        shouldCreateExpense: true,
-      });
-    }
+    pastExpenses.push(...listPastExpenses({ ...input, id: loanId }, earliestExpenseDate));
+    await recordLoanPayment(context, {
+      loanId,
+      installmentNumber: dueCount,
+      paidDate: getInstallmentDate(input, dueCount),
+      shouldCreateExpense: true,
+    });
   }
+  await createTransactions(context, pastExpenses);
 }

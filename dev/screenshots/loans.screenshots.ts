@@ -7,8 +7,14 @@ const LARGEST_LOAN_SQL = `INSERT INTO loans VALUES ('largest',
 test('loan list, detail and sheets', async ({ app }) => {
   await app.openApp({ data: 'sample' });
   await app.openDrawerItem('Loans');
+  await app.page.getByText('Total owed').waitFor();
   await app.captureScreenshots('loans-full');
+  await app.pressButton(/Laptop.*Paid off/);
+  await app.page.getByText('Repaid in full').waitFor();
+  await app.captureScreenshots('loan-detail-closed', { height: 980 });
+  await app.pressButton('Back');
   await app.pressButton(/Car loan.*repaid/);
+  await app.page.getByText('Still owed').waitFor();
   await app.captureScreenshots('loan-detail-open', { height: 1160 });
   await app.pressButton(/What if I pay more/);
   await app.captureScreenshots('loan-detail-what-if');
@@ -19,6 +25,7 @@ test('loan list, detail and sheets', async ({ app }) => {
   await app.pressButton('Record payment');
   await app.captureScreenshots('loan-detail-record-payment');
   await app.pressButton('Confirm payment');
+  await app.page.getByText('29 instalments left').waitFor();
   await app.pressButton('More options');
   await app.captureScreenshots('loan-detail-menu');
   await app.pressButton('Undo last payment');
@@ -27,9 +34,6 @@ test('loan list, detail and sheets', async ({ app }) => {
   await app.pressButton('More options');
   await app.pressButton('Delete loan');
   await app.captureScreenshots('loan-detail-delete');
-  await app.pressButton('Delete');
-  await app.pressButton(/Laptop.*Paid off/);
-  await app.captureScreenshots('loan-detail-closed', { height: 980 });
 });
 
 test('loan form', async ({ app }) => {
@@ -50,6 +54,7 @@ test('loan form', async ({ app }) => {
   await app.fillField('Payments already made', '6');
   await app.captureScreenshots('loan-form-overridden');
   await app.pressButton('Save loan');
+  await app.page.getByText('You’re debt-free').waitFor();
   await app.captureScreenshots('loans-all-closed');
 });
 
@@ -58,6 +63,7 @@ test('largest overdue loan', async ({ app }) => {
   await app.openDrawerItem('Loans');
   await app.captureScreenshots('loans-largest');
   await app.pressButton(/Mortgage.*repaid/);
+  await app.page.getByText('Still owed').waitFor();
   await app.captureScreenshots('loan-detail-largest', { height: 1300 });
   await app.pressButton('See all 480');
   await app.captureScreenshots('loan-schedule-largest');

@@ -11,6 +11,7 @@ import type { Due, DueQuery } from './due';
 import { LIMITS } from './limits';
 import { sumAmounts } from './money';
 import { countOccurrencesBefore, getOccurrenceDate, type Schedule } from './schedule';
+import type { TransactionInput } from './transaction';
 import {
   assertValid,
   validateAmount,
@@ -163,6 +164,15 @@ export function listUnpaidInstallmentDues(loan: Loan, query: DueQuery): Due[] {
       categoryId: loan.categoryId,
       reminderDays: LOAN_REMINDER_DAYS,
     }));
+}
+
+export function createPaymentExpense(
+  loan: Loan,
+  amount: number,
+  date: LocalDate,
+): TransactionInput {
+  const { id, name, categoryId, paymentMethodId } = loan;
+  return { type: 'expense', amount, date, categoryId, paymentMethodId, note: name, loanId: id };
 }
 
 export interface ExtraPaymentEffect {

@@ -14,6 +14,7 @@ import { AppError } from '../domain/appError';
 import { compareDates, type LocalDate } from '../domain/dates';
 import {
   assertValidLoan,
+  createPaymentExpense,
   getNextDueDate,
   sumMonthlyInstallments,
   summarizeLoan,
@@ -135,15 +136,7 @@ export function recordLoanPayment(
       );
     }
 
-    const expenseInput = {
-      type: 'expense' as const,
-      amount: nextInstallment.amount,
-      categoryId: loan.categoryId,
-      paymentMethodId: loan.paymentMethodId,
-      date: paidDate,
-      note: loan.name,
-      loanId,
-    };
+    const expenseInput = createPaymentExpense(loan, nextInstallment.amount, paidDate);
     const [expense] = shouldCreateExpense
       ? await addTransactions(context, executor, [expenseInput])
       : [];

@@ -3,7 +3,7 @@ export const netWorth = {
   add: 'Add an asset or liability',
   emptyTitle: 'See the whole picture',
   emptyMessage: 'List what you own and what you owe, and watch the difference change each month.',
-  cardEmptyTitle: 'What you own, less what you owe',
+  cardEmptyTitle: 'What is it all worth?',
   cardEmptyAction: 'Add your first asset',
   addShort: 'Add',
   change: '{{amount}} since last month',
