@@ -1,7 +1,6 @@
 // Run as a child process by schedule.test.ts, because Jest's sandbox cannot change the time zone.
 // Exits with a counterexample when a schedule drifts, and prints the time zone otherwise.
 import assert from 'node:assert/strict';
-
 import fc from 'fast-check';
 
 import { getOccurrenceAfter, listOccurrences } from '../../src/domain/schedule';
