@@ -95,3 +95,11 @@ test('recurring backlog and failure', async ({ app }) => {
   await app.pressButton('Add 47 transactions');
   await expect(app.page.getByText('Added 47 transactions for Bus fare.')).toBeVisible();
 });
+
+test('reminder onboarding', async ({ app }) => {
+  await app.openApp();
+  for (const name of ['Get started', /^Continue with/, 'Continue', 'Not now']) {
+    await app.pressButton(name);
+  }
+  await app.captureScreenshots('onboarding-reminders');
+});

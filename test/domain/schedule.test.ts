@@ -64,7 +64,7 @@ test('calculateEquivalentTotals counts 365 daily occurrences a year', () => {
 });
 
 // Daylight saving time skips midnight in Sao Paulo, Santiago, Havana and Beirut. Lord Howe shifts
-// by 30 minutes.
+// by 30 minutes, and Apia has no 2011-12-30.
 test.each([
   'America/Sao_Paulo',
   'America/Santiago',
@@ -72,7 +72,7 @@ test.each([
   'Asia/Beirut',
   'America/Denver',
   'Australia/Lord_Howe',
-  'Pacific/Kiritimati',
+  'Pacific/Apia',
 ])('no schedule drifts over ten years in %s', (timeZone) => {
   const output = execFileSync(
     process.execPath,

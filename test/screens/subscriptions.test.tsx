@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listSubscriptions } from '../../src/database/subscriptionRepository';
+import { savePin } from '../../src/services/pinService';
 import {
   advanceTimers,
   fillField,
@@ -26,6 +27,10 @@ async function openDetail(options) {
   const context = await openSubscriptions(options);
   await pressButton(/^Music, .*Upcoming$/);
   return context;
+}
+
+async function enterPin(pin) {
+  for (const digit of pin) await pressButton(digit);
 }
 
 function tapFirstReminder({ notificationScheduler }) {
@@ -209,6 +214,53 @@ describe('reminders', () => {
 
     expect(screen.getByRole('heading', { name: 'Music' })).toBeOnTheScreen();
   });
+
+  test('a tap while the app is locked waits for the unlock', async () => {
+    const context = await renderApp({
+      preferences: { ...REMINDERS_ON, isLockEnabled: true, hasLaunched: true },
+      async seed(seedContext) {
+        await savePin(seedContext, '1234');
+        await saveTestSubscription(seedContext);
+      },
+    });
+    await enterPin('1234');
+    await simulateEvent(() => context.appLifecycle.setState('background'));
+    context.clock.advance(120_000);
+    await simulateEvent(() => context.appLifecycle.setState('active'));
+
+    await tapFirstReminder(context);
+    expect(screen.queryByText('Payment history', { includeHiddenElements: true })).toBeNull();
+    await enterPin('1234');
+
+    expect(screen.getByRole('heading', { name: 'Music' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Allow notifications', 'granted', true],
+    ['Allow notifications', 'denied', false],
+    ['Not now', 'granted', false],
+  ])(
+    "onboarding: '%s' with the answer '%s' finishes with reminders on: %s",
+    async (buttonName, permissionAnswer, isExpectedOn) => {
+      await renderApp({
+        currencyCode: null,
+        seed: (context) =>
+          Object.assign(context.notificationScheduler, {
+            permission: 'undetermined',
+            permissionAnswer,
+          }),
+      });
+      for (const name of ['Get started', /^Continue with/, 'Continue', 'Not now'])
+        await pressButton(name);
+
+      await pressButton(buttonName);
+
+      await openDrawerItem('Settings');
+      expect(
+        screen.getByRole('switch', { name: 'Payment reminders', checked: isExpectedOn }),
+      ).toBeOnTheScreen();
+    },
+  );
 
   test('a tap for a deleted subscription says that it is gone', async () => {
     const { notificationScheduler } = await renderApp();

@@ -1,7 +1,5 @@
-import { Banner } from '../../components/Banner';
+import { FormLoader } from '../../components/forms/FormLoader';
 import { useFocusedQueryOptions } from '../../components/hooks/useIsScreenFocused';
-import { QueryContent } from '../../components/QueryContent';
-import { ScrollScreen } from '../../components/Screen';
 import { useTranslate } from '../../i18n/useTranslate';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useGetRecurringRuleQuery } from '../../store/recurringApi';
@@ -10,13 +8,14 @@ import { RuleForm } from './components/RuleForm';
 function StoredRuleForm({ ruleId }: { ruleId: string }) {
   const t = useTranslate();
   const query = useGetRecurringRuleQuery(ruleId, useFocusedQueryOptions());
-  if (query.data) return <RuleForm rule={query.data} />;
+  // The rule is null only between its deletion and the end of the closing animation.
   return (
-    <ScrollScreen title={t('recurring.form.editTitle')} navigationButton="close">
-      <QueryContent query={query}>
-        {() => <Banner tone="info" message={t('errors.notFound')} />}
-      </QueryContent>
-    </ScrollScreen>
+    <FormLoader
+      title={t('recurring.form.editTitle')}
+      query={{ ...query, data: query.data ?? undefined }}
+    >
+      {(rule) => <RuleForm rule={rule} />}
+    </FormLoader>
   );
 }
 

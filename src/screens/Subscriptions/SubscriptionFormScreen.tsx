@@ -1,5 +1,5 @@
+import { FormLoader } from '../../components/forms/FormLoader';
 import { useFocusedQueryOptions } from '../../components/hooks/useIsScreenFocused';
-import { QueryContent } from '../../components/QueryContent';
 import { ScrollScreen } from '../../components/Screen';
 import { useTranslate } from '../../i18n/useTranslate';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -8,13 +8,20 @@ import { MissingSubscription } from './components/MissingSubscription';
 import { SubscriptionForm } from './components/SubscriptionForm';
 
 function StoredSubscriptionForm({ subscriptionId }: { subscriptionId: string }) {
-  const t = useTranslate();
+  const title = useTranslate()('subscriptions.form.editTitle');
   const query = useGetSubscriptionDetailQuery(subscriptionId, useFocusedQueryOptions());
-  if (query.data) return <SubscriptionForm subscription={query.data.subscription} />;
   return (
-    <ScrollScreen title={t('subscriptions.form.editTitle')} navigationButton="close">
-      <QueryContent query={query}>{() => <MissingSubscription />}</QueryContent>
-    </ScrollScreen>
+    <FormLoader title={title} query={query}>
+      {(detail) =>
+        detail ? (
+          <SubscriptionForm subscription={detail.subscription} />
+        ) : (
+          <ScrollScreen title={title} navigationButton="close">
+            <MissingSubscription />
+          </ScrollScreen>
+        )
+      }
+    </FormLoader>
   );
 }
 
