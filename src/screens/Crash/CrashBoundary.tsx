@@ -5,12 +5,21 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState';
 import { IconIllustration } from '../../components/Illustration';
 import { useTranslate } from '../../i18n/useTranslate';
-import { useServiceContext } from '../../store/hooks';
+import { baseApi } from '../../store/baseApi';
+import { useAppDispatch, useServiceContext } from '../../store/hooks';
 import { useAppTheme } from '../../theme/appTheme';
 
 function CrashScreen({ onRestart }: { onRestart: () => void }) {
   const t = useTranslate();
   const { tw, colors } = useAppTheme();
+  const dispatch = useAppDispatch();
+
+  // The cached data can be what made rendering fail.
+  function restart() {
+    dispatch(baseApi.util.resetApiState());
+    onRestart();
+  }
+
   return (
     <SafeAreaView style={tw`flex-1 bg-background`}>
       <ScrollView contentContainerStyle={tw`grow px-4`}>
@@ -18,7 +27,7 @@ function CrashScreen({ onRestart }: { onRestart: () => void }) {
           illustration={<IconIllustration icon="bandage-outline" color={colors.warningFill} />}
           title={t('crash.title')}
           message={t('crash.message')}
-          action={{ label: t('crash.restart'), onPress: onRestart }}
+          action={{ label: t('crash.restart'), onPress: restart }}
         />
       </ScrollView>
     </SafeAreaView>
