@@ -1,30 +1,29 @@
+import { EVERY_RECORD_SQL } from '../backup/everyRecordSql';
 import { createFakeBackend } from '../backup/fakeBackend';
 import { serveFakeBackend } from '../backup/serveFakeBackend';
-import { test as previewTest } from '../node/previewDriver';
+import { test } from '../node/previewDriver';
 
 const NOW = new Date('2026-05-18T08:30:00Z');
 const EARLIER_BACKUP_DATES = ['2026-01-31', '2026-02-28', '2026-03-30', '2026-04-29'];
-const AGE_RECORDS_SQL = `UPDATE transactions SET created_at = '2026-03-01T08:00:00.000Z'
-  WHERE sequence = 1; UPDATE transactions SET updated_at = date || 'T08:00:00.000Z'`;
+// One transaction is old enough for the reminder, and one is newer than any backup.
+const RECORDS_SQL = `${EVERY_RECORD_SQL}
+  UPDATE transactions SET created_at = '2026-03-01T08:00:00.000Z' WHERE sequence = 3;
+  UPDATE transactions SET amount = 420, updated_at = '2026-05-18T20:00:00.000Z' WHERE sequence = 12`;
 
-async function startBackend() {
-  const backend = createFakeBackend(() => NOW);
-  const { port, close } = await serveFakeBackend(backend);
-  return { ...backend, close, ports: { apiPort: String(port), googlePort: String(port) } };
-}
+const backend = createFakeBackend(() => NOW);
+let server: Awaited<ReturnType<typeof serveFakeBackend>>;
 
-const test = previewTest.extend<{ backend: Awaited<ReturnType<typeof startBackend>> }>({
-  // Playwright reads a fixture's dependencies from this destructuring pattern.
-  async backend({}, provideFixture) {
-    const backend = await startBackend();
-    await provideFixture(backend);
-    await backend.close();
-  },
+test.beforeAll(async () => {
+  server = await serveFakeBackend(backend);
 });
 
-test('backup', async ({ app, backend }) => {
+test.afterAll(() => server.close());
+
+test('backup', async ({ app }) => {
+  test.slow();
   const { page } = app;
-  await app.openApp({ data: 'sample', sql: AGE_RECORDS_SQL, ...backend.ports });
+  const ports = { apiPort: String(server.port), googlePort: String(server.port) };
+  await app.openApp({ data: 'empty', sql: RECORDS_SQL, ...ports });
   await page.getByText('Time for a backup').scrollIntoViewIfNeeded();
   await app.captureScreenshots('home-backup-reminder');
   await app.pressButton('Back up my records');
@@ -62,7 +61,7 @@ test('backup', async ({ app, backend }) => {
   await app.captureScreenshots('data-backup-delete');
   await app.pressButton('Cancel');
 
-  backend.delayNextRequest(6000);
+  backend.delayNextRequest(12_000);
   await app.pressButton(/^Backup from/);
   await app.pressButton('Restore');
   await app.captureScreenshots('data-downloading');
@@ -81,8 +80,9 @@ test('backup without settings', async ({ app }) => {
 });
 
 test('recovery', async ({ app }) => {
+  test.slow();
   const { page } = app;
-  await app.openApp({ data: 'sample', simulate: 'drive-not-set-up' });
+  await app.openApp({ data: 'empty', sql: RECORDS_SQL });
   await app.openDrawerItem('Data');
   const download = page.waitForEvent('download');
   await app.pressButton('Save a backup file');

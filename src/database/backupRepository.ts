@@ -11,6 +11,7 @@ import type { Timestamp } from '../domain/dates';
 import { normalizeText } from '../domain/text';
 import type { SqlExecutor } from './database';
 import { insertRows } from './insertRows';
+import { listReferencedReceiptNames } from './receiptRepository';
 import { deleteAllRows, RECORD_TABLE_NAMES } from './tableNames';
 
 /** The column from which each table's `normalized_*` column is derived. Backups omit the latter. */
@@ -19,9 +20,6 @@ export const NORMALIZED_SOURCE_COLUMNS: Partial<Record<BackupTableName, string>>
   payment_methods: 'name',
   transactions: 'note',
 };
-
-const RECEIPT_NAMES_SQL = `SELECT DISTINCT receipt.value AS name
-  FROM transactions, json_each(receipt_paths) AS receipt WHERE receipt_paths <> '[]'`;
 
 /** `BackupTables` as JSON text. SQLite serializes the rows, which never become JavaScript objects. */
 export async function serializeTables(executor: SqlExecutor): Promise<string> {
@@ -37,11 +35,6 @@ export async function serializeTables(executor: SqlExecutor): Promise<string> {
     );
   }
   return `{${members.join(',')}}`;
-}
-
-export async function listStoredReceiptNames(executor: SqlExecutor): Promise<string[]> {
-  const rows = await executor.selectAll<{ name: string }>(RECEIPT_NAMES_SQL);
-  return rows.map(({ name }) => name);
 }
 
 function addNormalizedColumn({ columns, rows }: BackupTable, sourceName: string): BackupTable {
@@ -65,10 +58,18 @@ async function insertTable(executor: SqlExecutor, tableName: BackupTableName, ta
 
 /** `executor` must belong to an open database transaction. */
 export async function replaceTables(executor: SqlExecutor, tables: BackupTables): Promise<void> {
+  // Building an index once is faster than updating it for every deleted and inserted row.
+  // Unique indexes stay, because they validate the rows.
+  const indexes = await executor.selectAll<{ name: string; sql: string }>(
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql LIKE 'CREATE INDEX%'",
+  );
+  for (const { name } of indexes) await executor.runScript(`DROP INDEX ${name}`);
+
   await deleteAllRows(executor);
   for (const tableName of RECORD_TABLE_NAMES) {
     await insertTable(executor, tableName, tables[tableName]);
   }
+  for (const { sql } of indexes) await executor.runScript(sql);
 }
 
 export interface StoredSummary extends RecordSummary {
@@ -83,15 +84,15 @@ export async function summarizeStoredRecords(
   backupCreatedAt: Timestamp,
 ): Promise<StoredSummary> {
   const otherCounts = OTHER_RECORD_TABLE_NAMES.map((name) => `(SELECT count(*) FROM ${name})`);
-  const summary = await executor.selectOne<StoredSummary>(
+  const summary = await executor.selectOne(
     `SELECT count(*) AS transactionCount, max(updated_at) AS lastUpdatedAt,
        count(*) FILTER (WHERE updated_at > ?) AS newerTransactionCount,
-       (SELECT count(*) FROM (${RECEIPT_NAMES_SQL})) AS receiptCount,
        ${otherCounts.join(' + ')} AS otherRecordCount
      FROM transactions`,
     [backupCreatedAt],
   );
-  return summary as StoredSummary;
+  const receiptNames = await listReferencedReceiptNames(executor);
+  return { ...(summary as StoredSummary), receiptCount: receiptNames.size };
 }
 
 /** Reads only the two ends of the primary key. Null when there are no transactions. */

@@ -39,7 +39,7 @@ export async function listTableNames(database) {
   return rows.map(({ name }) => name);
 }
 
-/** Every row of every table in the schema, and every receipt. */
+/** The schema with its indexes, every row of every table, and every receipt. */
 export async function readLocalData({ database, fileStorage }) {
   const tables = {};
   for (const name of await listTableNames(database)) {
@@ -50,7 +50,8 @@ export async function readLocalData({ database, fileStorage }) {
     const bytes = await fileStorage.readBytes(getReceiptUri(fileStorage, name));
     receipts[name] = Buffer.from(bytes).toString('hex');
   }
-  return { tables, receipts };
+  const schema = await database.selectAll('SELECT name, sql FROM sqlite_schema ORDER BY name');
+  return { schema, tables, receipts };
 }
 
 export async function createArchiveBytes(context) {

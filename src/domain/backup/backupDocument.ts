@@ -48,7 +48,7 @@ export function listColumnValues({ columns, rows }: BackupTable, columnName: str
 }
 
 /** The distinct file names that the transactions refer to. */
-export function listReferencedReceiptNames({ transactions }: BackupTables): string[] {
+export function collectReceiptNames({ transactions }: BackupTables): string[] {
   const nameLists = [...new Set(listColumnValues(transactions, 'receipt_paths'))];
   return [...new Set(nameLists.flatMap((names) => JSON.parse(names as string) as string[]))];
 }
@@ -70,7 +70,7 @@ export function renameReceipts(tables: BackupTables, newNames: Map<string, strin
 export function summarizeTables(tables: BackupTables): RecordSummary {
   return {
     transactionCount: tables.transactions.rows.length,
-    receiptCount: listReferencedReceiptNames(tables).length,
+    receiptCount: collectReceiptNames(tables).length,
     otherRecordCount: OTHER_RECORD_TABLE_NAMES.reduce(
       (total, tableName) => total + tables[tableName].rows.length,
       0,

@@ -11,7 +11,7 @@ import {
 } from './backupColumns';
 import {
   listColumnValues,
-  listReferencedReceiptNames,
+  collectReceiptNames,
   type BackupDocument,
   type BackupTable,
   type BackupTables,
@@ -103,7 +103,7 @@ function parseSettings(value: unknown): BackupDocument['settings'] {
 }
 
 function assertReceiptsMatch(tables: BackupTables, declaredNames: readonly string[]): void {
-  const referencedNames = listReferencedReceiptNames(tables);
+  const referencedNames = collectReceiptNames(tables);
   const declaredNameSet = new Set(declaredNames);
   assertCondition(
     referencedNames.every((name) => declaredNameSet.has(name)),

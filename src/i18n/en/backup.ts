@@ -5,6 +5,7 @@ export const backup = {
   privacy: 'Backups pass through Pennyfern’s server to your own Google Drive. We keep no copy.',
   lastBackup: 'Last backup',
   noBackupYet: 'No backup yet',
+  accountLinked: 'Account linked',
   signIn: 'Sign in with Google',
   signedIn: 'Signed in',
   backUpNow: 'Back up now',
@@ -43,7 +44,7 @@ export const backup = {
     showAll: 'See all {{count}}',
     showFewer: 'See fewer',
     emptyTitle: 'Nothing here yet',
-    emptyMessage: 'Tap “Back up now” to make your first backup.',
+    emptyMessage: 'Your backups will be listed here',
     loading: 'Looking for backups',
     restore: 'Restore',
     restoreDescription: 'Compare it with this phone, then replace your records',
@@ -57,9 +58,9 @@ export const backup = {
   file: {
     title: 'Backup file',
     save: 'Save a backup file',
-    saveDescription: 'Every record and receipt in one file. No account needed.',
+    saveDescription: 'Every record and receipt in one file, with no account needed',
     restore: 'Restore from a file',
-    restoreDescription: 'Bring back a backup file you saved earlier.',
+    restoreDescription: 'Bring back a backup that you saved on this phone or another',
   },
   restore: {
     button: 'Restore a backup',

@@ -1,5 +1,6 @@
 import type { FileStorage } from '../../adapters/fileStorage';
-import { listStoredReceiptNames, serializeTables } from '../../database/backupRepository';
+import { serializeTables } from '../../database/backupRepository';
+import { listReferencedReceiptNames } from '../../database/receiptRepository';
 import {
   assertArchiveSize,
   assertValidEntries,
@@ -20,7 +21,7 @@ export interface CreatedArchive {
   createdAt: Timestamp;
 }
 
-async function measureReceipts(fileStorage: FileStorage, names: readonly string[]) {
+async function measureReceipts(fileStorage: FileStorage, names: Iterable<string>) {
   const receiptEntries: ArchiveEntry[] = [];
   const missingReceiptNames: string[] = [];
   for (const name of names) {
@@ -50,7 +51,7 @@ export async function createArchive(
   const createdAt = clock.getNow().toISOString();
   const { tablesJson, receiptNames } = await database.runInTransaction(async (executor) => ({
     tablesJson: await serializeTables(executor),
-    receiptNames: await listStoredReceiptNames(executor),
+    receiptNames: await listReferencedReceiptNames(executor),
   }));
   const { receiptEntries, missingReceiptNames } = await measureReceipts(fileStorage, receiptNames);
   const header = {

@@ -1,6 +1,7 @@
 import type { FileStorage } from '../../adapters/fileStorage';
-import { listStoredReceiptNames, replaceTables } from '../../database/backupRepository';
+import { replaceTables } from '../../database/backupRepository';
 import type { SqlExecutor } from '../../database/database';
+import { listReferencedReceiptNames } from '../../database/receiptRepository';
 import { renameReceipts, type BackupTables } from '../../domain/backup/backupDocument';
 import { getReceiptUri } from '../storagePaths';
 import { assertTotalsSafe } from '../transactionService';
@@ -64,15 +65,15 @@ export async function restoreArchive(
   try {
     // Staging holds the database, so that the sweep of unreferenced receipts waits for the result.
     obsoleteNames = await database.runInTransaction(async (executor) => {
-      const previousNames = await listStoredReceiptNames(executor);
+      const previousNames = await listReferencedReceiptNames(executor);
       const { moves, newNames } = await planReceipts(context, receiptNames);
       for (const { sourceUri, destinationUri } of moves) {
         stagedUris.push(destinationUri);
         await fileStorage.moveFile(sourceUri, destinationUri);
       }
       await replaceRecords(executor, renameReceipts(document.tables, newNames));
-      const currentNames = new Set(await listStoredReceiptNames(executor));
-      return previousNames.filter((name) => !currentNames.has(name));
+      const currentNames = await listReferencedReceiptNames(executor);
+      return [...previousNames].filter((name) => !currentNames.has(name));
     });
   } catch (error) {
     for (const uri of stagedUris) await discardEntry(fileStorage, uri);

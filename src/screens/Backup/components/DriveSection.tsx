@@ -44,7 +44,7 @@ function OfflineBanner() {
 
 export function DriveSection({ restore }: { restore: RestoreController }) {
   const t = useTranslate();
-  const storedLastBackupAt = usePreference('lastBackupAt');
+  const storedLastBackupAt = usePreference('lastBackupAt') ?? undefined;
   const { email, backups, isOnline, listError, ...account } = useDriveAccount();
   const { failure, uploadProgress, runningTaskName, ...actions } = useDriveActions(
     restore,

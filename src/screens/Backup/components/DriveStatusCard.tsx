@@ -54,7 +54,8 @@ export function SignedOutCard() {
 
 interface AccountCardProps {
   email: string;
-  lastBackupAt: Timestamp | null;
+  /** Null when Drive has no backup, and undefined when that is not known yet. */
+  lastBackupAt: Timestamp | null | undefined;
   isBusy: boolean;
   onSignOut: () => void;
 }
@@ -63,11 +64,12 @@ export function AccountCard({ email, lastBackupAt, isBusy, onSignOut }: AccountC
   const t = useTranslate();
   const { tw } = useAppTheme();
   const { formatTimestamp } = useDates();
+  const fallbackTitle = t(lastBackupAt === null ? 'backup.noBackupYet' : 'backup.accountLinked');
   return (
     <StatusFrame
       icon={lastBackupAt ? 'cloud-done-outline' : 'cloud-outline'}
       label={t(lastBackupAt ? 'backup.lastBackup' : 'backup.driveTitle')}
-      title={lastBackupAt ? formatTimestamp(lastBackupAt) : t('backup.noBackupYet')}
+      title={lastBackupAt ? formatTimestamp(lastBackupAt) : fallbackTitle}
     >
       <View style={tw`flex-row items-center gap-2 pt-1.5 -mb-3 border-t border-onGradient/15`}>
         <Icon name="logo-google" size={16} color="onGradientMuted" />
