@@ -22,8 +22,8 @@ async function pickFile(app: PreviewDriver, buttonName: string, name: string, bu
   await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer });
 }
 
-async function openDataScreen(app: PreviewDriver, data: string) {
-  await app.openApp({ data });
+async function openDataScreen(app: PreviewDriver) {
+  await app.openApp({ data: 'empty' });
   await app.openDrawerItem('Data');
 }
 
@@ -34,7 +34,7 @@ async function answerQuestion(app: PreviewDriver, screenshotName: string, choice
 }
 
 test('csv import', async ({ app }) => {
-  await openDataScreen(app, 'empty');
+  await openDataScreen(app);
   await pickFile(app, 'Import CSV', 'statement-may.csv', Buffer.from(BANK_CSV));
   await app.getByRole('tab', 'Valid: 6').waitFor();
   await app.captureScreenshots('csv-import-preview');
@@ -59,7 +59,7 @@ test('csv import', async ({ app }) => {
 });
 
 test('csv import mapping and questions', async ({ app }) => {
-  await openDataScreen(app, 'empty');
+  await openDataScreen(app);
   await pickFile(app, 'Import CSV', 'umsatz.csv', Buffer.from(GERMAN_CSV, 'latin1'));
   await app.getByRole('button', 'Choose another file').waitFor();
   await app.captureScreenshots('csv-import-refused');
@@ -83,7 +83,25 @@ test('csv import mapping and questions', async ({ app }) => {
 });
 
 test('csv export in parts', async ({ app }) => {
-  await openDataScreen(app, '10500');
+  await openDataScreen(app);
+  await pickFile(app, 'Import CSV', 'statement-may.csv', Buffer.from(BANK_CSV));
+  await app.pressButton('Import 6 transactions');
+  await app.getByRole('heading', '6 transactions imported').waitFor();
+  await app.pressButton('Close');
+  const lines = Array.from(
+    { length: 10_000 },
+    (_, index) => `2024-0${1 + (index % 9)}-15,-2.80,Bus`,
+  );
+  await pickFile(
+    app,
+    'Import CSV',
+    'fares.csv',
+    Buffer.from(`Date,Amount,Note\n${lines.join('\n')}`),
+  );
+  await app.pressButton('Import 10,000 transactions');
+  await app.captureScreenshots('csv-import-progress');
+  await app.getByRole('heading', '10,000 transactions imported').waitFor({ timeout: 100_000 });
+  await app.pressButton('Close');
   await app.pressButton('Export CSV');
   await app.pressButton('Share part 1');
   await app.captureScreenshots('csv-export-parts');

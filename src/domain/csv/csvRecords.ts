@@ -10,6 +10,9 @@ export interface CsvRecord {
   cells: string[];
 }
 
+// The repetition is bounded because each one takes a frame of the regular expression's stack.
+const QUOTED_CELL_SOURCE = '"[^"]*(?:""[^"]*){0,1000}"';
+
 export function createRowLimitError(): AppError {
   return new AppError('csv.refusals.tooManyRows', `row count exceeds ${MAX_CSV_ROW_COUNT}`, {
     maxRowCount: MAX_CSV_ROW_COUNT,
@@ -21,7 +24,7 @@ export function createRowLimitError(): AppError {
  * Quoted cells pass through unchanged, so the line breaks in a note are preserved.
  */
 function normalizeLayout(text: string, delimiter: string): string {
-  const pattern = new RegExp(`(?<=^|[${delimiter}\\r\\n]) *("[^"]*(?:""[^"]*)*")|\\r\\n?`, 'g');
+  const pattern = new RegExp(`(?<=^|[${delimiter}\\r\\n]) *(${QUOTED_CELL_SOURCE})|\\r\\n?`, 'g');
   return `${text.replace(pattern, (_, quotedCell?: string) => quotedCell ?? '\n')}\n`;
 }
 
