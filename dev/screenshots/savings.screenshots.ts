@@ -1,16 +1,14 @@
 import { test } from '../node/previewDriver';
 
-test('savings with sample data', async ({ app }) => {
+test('emergency fund with sample data', async ({ app }) => {
   await app.openApp({ data: 'sample' });
-  await app.getByRole('button', /^House deposit/).scrollIntoViewIfNeeded();
-  await app.captureScreenshots('home-goals');
-
   await app.openDrawerItem('Emergency Fund');
   await app.captureScreenshots('emergency-fund-building', { height: 1200 });
   await app.pressButton('Add contribution');
   await app.pressButton(/^The rest/);
   await app.captureScreenshots('emergency-fund-contribution-sheet');
   await app.pressButton('Save contribution');
+  await app.page.getByText('Secure', { exact: true }).waitFor();
   await app.captureScreenshots('emergency-fund-secure');
   await app.pressButton('Withdraw');
   await app.fillField('Amount', '99999');
@@ -20,7 +18,12 @@ test('savings with sample data', async ({ app }) => {
   await app.pressButton('Discard');
   await app.pressButton('Edit emergency fund');
   await app.captureScreenshots('emergency-fund-form-edit');
-  await app.pressButton('Close');
+});
+
+test('goals with sample data', async ({ app }) => {
+  await app.openApp({ data: 'sample' });
+  await app.getByRole('button', /^House deposit/).scrollIntoViewIfNeeded();
+  await app.captureScreenshots('home-goals');
 
   await app.openDrawerItem('Goals');
   await app.captureScreenshots('goals-full', { height: 1100 });

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { calculateSavingsProgress, validateContribution } from '../../domain/contribution';
 import { useTranslate } from '../../i18n/useTranslate';
 import { Amount } from '../Amount';
@@ -31,15 +33,17 @@ function listShortcuts({ account: { progress, monthlyAmount }, sign }: Contribut
 }
 
 /** Edits the Formik field `amount` and previews its effect. */
-export function ContributionFields(props: ContributionFieldsProps) {
+export function ContributionFields({ account: latestAccount, sign }: ContributionFieldsProps) {
+  // Fixed at opening: after a save, the closing sheet would otherwise add the amount a second time.
+  const [account] = useState(latestAccount);
   const t = useTranslate();
   const money = useMoney();
   const { formatAmountText, tryParseAmountText } = useAmountText();
   const { value, setValue } = useFormField<string>('amount');
-  const { saved, target } = props.account.progress;
+  const { saved, target } = account.progress;
   const typedAmount = tryParseAmountText(value) ?? 0;
-  const preview = calculateSavingsProgress(Math.max(0, saved + props.sign * typedAmount), target);
-  const shortcuts = listShortcuts(props);
+  const preview = calculateSavingsProgress(Math.max(0, saved + sign * typedAmount), target);
+  const shortcuts = listShortcuts({ account, sign });
   return (
     <>
       <AmountField name="amount" label={t('common.amount')} />
@@ -64,7 +68,7 @@ export function ContributionFields(props: ContributionFieldsProps) {
             <Amount amount={preview.saved} />
           </Stat>
         </StatRow>
-        <ProgressBar ratio={preview.saved / target} color={props.account.color} />
+        <ProgressBar ratio={preview.saved / target} color={account.color} />
         <Text variant="caption" color="textMuted">
           {t('goals.contributions.noTransaction')}
         </Text>
