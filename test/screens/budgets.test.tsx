@@ -136,6 +136,21 @@ describe('budgets screen', () => {
     expect((await findBudget(context.database, '2026-05')).totalLimit).toBe(expectedLimit);
   });
 
+  test('a category opens only its transactions of that month', async () => {
+    await openBudgets(async (context) => {
+      await seedAprilAndMay(context);
+      await saveTransactions(context, [
+        { note: 'Lunch in May' },
+        { note: 'Lunch in April', date: '2026-04-30' },
+        { note: 'Lunch at the cinema', categoryId: 'fun' },
+      ]);
+    });
+
+    await pressButton(/^Food, €10\.00 of/);
+
+    expect(screen.getByText(/^Lunch/)).toHaveTextContent('Lunch in May');
+  });
+
   test('Undo restores a deleted budget', async () => {
     await openBudgets(seedAprilAndMay);
     await pressButton('More options');

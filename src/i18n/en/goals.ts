@@ -7,7 +7,7 @@ export const goals = {
   progressLabel: '{{percent}}% saved',
   remaining: '{{amount}} to go',
   monthlyNeeded: '{{amount}} a month',
-  deadlineAhead: 'to get there by {{date}}',
+  deadlineAhead: 'until {{date}}',
   deadlinePassed: 'Deadline passed on {{date}}',
   achievedOn: 'Reached on {{date}}',
   addMoney: 'Add',
