@@ -19,7 +19,11 @@ test('new transaction', async ({ app }) => {
   await app.captureScreenshots('transaction-form-filled');
   await app.fillField('Note', 'c');
   await app.captureScreenshots('transaction-form-suggestions');
-  await pressButtons(app, [/^Use /, 'More categories']);
+});
+
+test('sheets and income', async ({ app }) => {
+  await app.openApp({ data: 'empty' });
+  await pressButtons(app, ['Add transaction', '2', '5', 'More categories']);
   await app.captureScreenshots('transaction-form-categories');
   await pressInDialog(app, 'Education');
   await app.pressButton('Date: Today');

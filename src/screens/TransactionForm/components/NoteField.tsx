@@ -1,6 +1,5 @@
 import { useFormikContext } from 'formik';
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Chip, ChipScroller } from '../../../components/Chip';
 import { FieldError, useFormField } from '../../../components/forms/FieldFrame';
@@ -9,48 +8,52 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { TextBox } from '../../../components/TextBox';
 import type { NoteSuggestion } from '../../../database/suggestionRepository';
 import { useTranslate } from '../../../i18n/useTranslate';
-import { useToday } from '../../../store/hooks';
-import { useListNoteSuggestionsQuery } from '../../../store/transactionFormApi';
+import { useAppTheme } from '../../../theme/appTheme';
 import type { TransactionFormValues } from '../formValues';
+import type { NoteSuggestions } from '../hooks/useNoteSuggestions';
 
-function NoteSuggestions({ onSelect }: { onSelect: (suggestion: NoteSuggestion) => void }) {
+interface SuggestionChipsProps {
+  suggestions: NoteSuggestion[];
+  onSelect: (suggestion: NoteSuggestion) => void;
+}
+
+function SuggestionChips({ suggestions, onSelect }: SuggestionChipsProps) {
   const t = useTranslate();
-  const today = useToday();
+  const { tw } = useAppTheme();
   const { getCategory, getPaymentMethod } = useLedger();
-  const { type, note } = useFormikContext<TransactionFormValues>().values;
-  const { data: suggestions = [] } = useListNoteSuggestionsQuery({ type, text: note, today });
   if (suggestions.length === 0) return null;
   return (
-    <ChipScroller>
-      {suggestions.map((suggestion) => {
-        const category = getCategory(suggestion.categoryId);
-        return (
-          <Chip
-            key={suggestion.note}
-            aria-label={t('transactionForm.suggestion', {
-              note: suggestion.note,
-              category: category.name,
-              paymentMethod: getPaymentMethod(suggestion.paymentMethodId).name,
-            })}
-            label={suggestion.note}
-            icon={category.icon as IconName}
-            isSelected
-            onPress={() => onSelect(suggestion)}
-          />
-        );
-      })}
-    </ChipScroller>
+    <View style={tw`pt-1 -mb-1`}>
+      <ChipScroller>
+        {suggestions.map((suggestion) => {
+          const category = getCategory(suggestion.categoryId);
+          return (
+            <Chip
+              key={suggestion.note}
+              aria-label={t('transactionForm.suggestion', {
+                note: suggestion.note,
+                category: category.name,
+                paymentMethod: getPaymentMethod(suggestion.paymentMethodId).name,
+              })}
+              label={suggestion.note}
+              icon={category.icon as IconName}
+              isSelected
+              onPress={() => onSelect(suggestion)}
+            />
+          );
+        })}
+      </ChipScroller>
+    </View>
   );
 }
 
-export function NoteField() {
+export function NoteField({ suggestions }: { suggestions: NoteSuggestions }) {
   const t = useTranslate();
   const { values, setValues } = useFormikContext<TransactionFormValues>();
   const { value, errorMessage, setValue, markTouched } = useFormField<string>('note');
-  const [isSuggesting, setIsSuggesting] = useState(false);
 
   function applySuggestion(suggestion: NoteSuggestion) {
-    setIsSuggesting(false);
+    suggestions.setIsActive(false);
     Keyboard.dismiss();
     void setValues({ ...values, ...suggestion });
   }
@@ -66,14 +69,13 @@ export function NoteField() {
         isInvalid={errorMessage !== undefined}
         onChangeText={(text) => {
           setValue(text);
-          setIsSuggesting(true);
+          suggestions.setIsActive(true);
         }}
         onBlur={markTouched}
-        onSubmitEditing={() => setIsSuggesting(false)}
+        onSubmitEditing={() => suggestions.setIsActive(false)}
       />
       {errorMessage !== undefined && <FieldError message={errorMessage} />}
-      {/* The key discards the previous type's results, whose categories do not apply. */}
-      {isSuggesting && <NoteSuggestions key={values.type} onSelect={applySuggestion} />}
+      <SuggestionChips suggestions={suggestions.items} onSelect={applySuggestion} />
     </>
   );
 }

@@ -21,6 +21,7 @@ import {
   type TransactionFormValues,
 } from '../formValues';
 import { useFormLayout } from '../hooks/useFormLayout';
+import { useNoteSuggestions } from '../hooks/useNoteSuggestions';
 import { useReceipts } from '../hooks/useReceipts';
 import { useSaveTransaction } from '../hooks/useSaveTransaction';
 import { createKeypadStore } from '../keypadStore';
@@ -43,7 +44,6 @@ interface TransactionFormProps extends TransactionFormData {
 export function TransactionForm({ title, params, source, ...props }: TransactionFormProps) {
   const t = useTranslate();
   const { tw } = useAppTheme();
-  const layout = useFormLayout();
   const today = useToday();
   const { currency, paymentMethods } = useLedger();
   const lastPaymentMethodId = usePreference('lastPaymentMethodId');
@@ -68,6 +68,12 @@ export function TransactionForm({ title, params, source, ...props }: Transaction
     { initialValues, validationSchema: TRANSACTION_FORM_SCHEMA, onSave: saveValues },
     leaveScreen,
   );
+
+  const suggestions = useNoteSuggestions(formik.values);
+  const layout = useFormLayout({
+    hasBanner: saveErrorMessage !== null || receipts.noticeName !== null,
+    hasSuggestions: suggestions.items.length > 0,
+  });
 
   function submitForm() {
     // The keyboard hides the categories, and with them their error.
@@ -103,12 +109,13 @@ export function TransactionForm({ title, params, source, ...props }: Transaction
         <KeyboardScrollView
           style={isKeyboardVisible ? tw`flex-1` : tw`grow-0`}
           contentContainerStyle={tw`px-4`}
+          showsVerticalScrollIndicator
         >
           <View style={tw.style('gap-2 pb-2', isKeyboardVisible && 'hidden')}>
-            {!hasFixedTabs && <TypeTabs />}
             <CategoryGrid layout={layout} mostUsedIds={props.mostUsedCategoryIds} />
+            {!hasFixedTabs && <TypeTabs />}
           </View>
-          <NoteField />
+          <NoteField suggestions={suggestions} />
           <DetailChips>
             <ReceiptChips receipts={receipts} />
           </DetailChips>
