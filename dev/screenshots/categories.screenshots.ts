@@ -12,6 +12,7 @@ test('categories', async ({ app }) => {
   await app.getByRole('radio', 'paw').click();
   await app.getByRole('radio', 'Orange').click();
   await app.pressButton('Save category');
+  await app.getByRole('button', /^Pets,/).waitFor();
   await app.captureScreenshots('categories-added');
   await app.pressButton(/^Pets,/);
   await app.captureScreenshots('categories-edit');
@@ -19,8 +20,11 @@ test('categories', async ({ app }) => {
   await app.captureScreenshots('categories-move');
   await app.pressButton('Other');
   await app.captureScreenshots('categories-delete');
-  await app.pressButton('Move and delete');
+});
 
+test('income and payment methods', async ({ app }) => {
+  await app.openApp({ data: 'empty' });
+  await app.openDrawerItem('Categories');
   await app.getByRole('tab', 'Income').click();
   await app.captureScreenshots('categories-income');
   await app.getByRole('tab', 'Payment').click();

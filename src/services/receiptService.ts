@@ -64,7 +64,7 @@ export async function deleteUnusedReceipts(
   fileNames: readonly string[],
 ): Promise<void> {
   if (fileNames.length === 0) return;
-  // The database transaction keeps a write from adding a reference between check and deletion.
+  // The database transaction keeps a save or a restore from running between check and deletion.
   await database.runInTransaction(async (executor) => {
     const referencedNames = await listReferencedReceiptNames(executor);
     for (const fileName of fileNames) {

@@ -16,6 +16,8 @@ export interface RecordSheetProps {
   title?: string;
   selectedId?: string;
   excludedIds?: readonly string[];
+  /** Offers existing records only. */
+  isCreationHidden?: boolean;
   onSelect: (id: string) => void;
   /** Also called before `onSelect`. */
   onClose: () => void;
@@ -53,13 +55,15 @@ export function CategorySheet(props: RecordSheetProps & { type: TransactionType 
                 onPress={() => selectCategory(id)}
               />
             ))}
-            <TileButton
-              label={t('categories.newTile')}
-              aria-label={t('categories.category.new')}
-              icon="add"
-              color={colors.accent}
-              onPress={() => setIsFormVisible(true)}
-            />
+            {!props.isCreationHidden && (
+              <TileButton
+                label={t('categories.newTile')}
+                aria-label={t('categories.category.new')}
+                icon="add"
+                color={colors.accent}
+                onPress={() => setIsFormVisible(true)}
+              />
+            )}
           </View>
         </SheetBody>
       </Sheet>

@@ -54,13 +54,15 @@ export function PaymentMethodSheet(props: RecordSheetProps) {
                 onPress={() => selectPaymentMethod(id)}
               />
             ))}
-            <ListRow
-              aria-label={t('categories.paymentMethod.new')}
-              title={t('categories.paymentMethod.new')}
-              titleColor="accent"
-              leading={<IconTile name="add" color={colors.accent} />}
-              onPress={() => setIsFormVisible(true)}
-            />
+            {!props.isCreationHidden && (
+              <ListRow
+                aria-label={t('categories.paymentMethod.new')}
+                title={t('categories.paymentMethod.new')}
+                titleColor="accent"
+                leading={<IconTile name="add" color={colors.accent} />}
+                onPress={() => setIsFormVisible(true)}
+              />
+            )}
           </ListCard>
         </SheetBody>
       </Sheet>

@@ -2,6 +2,7 @@ import type { IconName } from '../Icon';
 
 /** Grouped by subject, and including the icon of every built-in category. */
 export const CATEGORY_ICONS: readonly IconName[] = [
+  'pricetag-outline',
   'restaurant-outline',
   'cafe-outline',
   'fast-food-outline',
@@ -66,7 +67,6 @@ export const CATEGORY_ICONS: readonly IconName[] = [
   'cash-outline',
   'wallet-outline',
   'card-outline',
-  'pricetag-outline',
   'arrow-undo-outline',
   'trophy-outline',
   'star-outline',

@@ -67,6 +67,7 @@ export function useRecordEditor(kind: RecordKind): RecordEditor {
       isVisible: visibleSheet === 'target',
       title: t('categories.moveTitle', { name: edited?.name ?? '' }),
       excludedIds: edited ? [edited.id] : [],
+      isCreationHidden: true,
       onSelect: (targetId) => runWrite(() => deleteEditedRecord(targetId)),
       onClose: closeSheet,
     },
