@@ -21,8 +21,13 @@ import type { RootStackParamList } from './routes';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
-// A dismiss gesture would bypass the question about unsaved changes.
-const FORM_OPTIONS = { ...TransitionPresets.FadeFromBottomAndroid, gestureEnabled: false };
+const FORM_OPTIONS = {
+  ...TransitionPresets.FadeFromBottomAndroid,
+  // A dismiss gesture would bypass the question about unsaved changes.
+  gestureEnabled: false,
+  // A detached FlashList measures zero height and loses its scroll position.
+  detachPreviousScreen: false,
+};
 
 function useNavigationTheme() {
   const { scheme, colors } = useAppTheme();
