@@ -30,8 +30,10 @@ test('transactions list, search and selection', async ({ app }) => {
   await app.pressButton('Undo');
 
   await app.fillField(SEARCH_LABEL, 'grocries');
+  await expect(app.page.getByText(/^Showing results for/)).toBeVisible();
   await app.captureScreenshots('transactions-corrected');
   await app.fillField(SEARCH_LABEL, 'zeppelin');
+  await expect(app.page.getByText('No matching transactions')).toBeVisible();
   await app.captureScreenshots('transactions-no-results');
   await app.pressButton('Show all transactions');
 
@@ -39,6 +41,7 @@ test('transactions list, search and selection', async ({ app }) => {
   await getRows(app).nth(2).click();
   await app.captureScreenshots('transactions-selection');
   await app.pressButton('Select all');
+  await expect(app.getByRole('button', 'Select all')).toBeDisabled();
   await app.pressButton('Change category');
   await app.captureScreenshots('transactions-mixed-selection');
 });

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { CardSegment } from '../../../components/Card';
@@ -28,12 +28,16 @@ interface TransactionListProps {
   selection: Selection;
 }
 
-export function TransactionList({ result, selection }: TransactionListProps) {
+/** Memoized, so that a keystroke in the search box does not render the rows again. */
+export const TransactionList = memo(function TransactionList({
+  result,
+  selection,
+}: TransactionListProps) {
   const { tw } = useAppTheme();
   const paddingBottom = useScrollEndPadding({ hasFab: !selection.isActive });
   const runWrite = useWriteAction();
   const deleteTransactions = useDeleteTransactions();
-  const { query, loadPage } = useTransactionWindow(result.filter);
+  const { query, requestPage } = useTransactionWindow(result.filter);
   const items = useMemo(() => query.data && buildListItems(query.data), [query.data]);
   // Held by id and outside the rows, so that a recycled row never inherits it.
   const [swipedId, setSwipedId] = useState<string | null>(null);
@@ -41,13 +45,16 @@ export function TransactionList({ result, selection }: TransactionListProps) {
   const listRef = useRef<FlashListRef<TransactionListItem>>(null);
   const requestedFilterKey = JSON.stringify(result.filter);
   const loadedFilterKey = JSON.stringify(query.data?.filter);
+  // A new result's summary waits for its rows, so that the two never disagree.
+  const [shownResult, setShownResult] = useState(result);
+  if (requestedFilterKey === loadedFilterKey && shownResult !== result) setShownResult(result);
   // Runs again when the rows arrive, because FlashList follows a row that both results contain.
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [requestedFilterKey, loadedFilterKey]);
 
   function renderItem({ item }: { item: TransactionListItem }) {
-    if (item.kind === 'summary') return <ResultSummary result={result} />;
+    if (item.kind === 'summary') return <ResultSummary result={shownResult} />;
     if (item.kind === 'day') {
       return (
         <View style={tw`pt-3 pb-2`}>
@@ -78,9 +85,9 @@ export function TransactionList({ result, selection }: TransactionListProps) {
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemKind}
-      onStartReached={() => loadPage('newer')}
+      onStartReached={() => requestPage('newer')}
       onStartReachedThreshold={PREFETCH_DISTANCE}
-      onEndReached={() => loadPage('older')}
+      onEndReached={() => requestPage('older')}
       onEndReachedThreshold={PREFETCH_DISTANCE}
       onScrollBeginDrag={() => setSwipedId(null)}
       keyboardDismissMode="on-drag"
@@ -88,4 +95,4 @@ export function TransactionList({ result, selection }: TransactionListProps) {
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { playSelectionHaptic } from '../../../components/haptics';
 import { useBackPress } from '../../../components/hooks/useBackPress';
@@ -21,27 +21,26 @@ export function useSelection(filter: TransactionFilter): Selection {
   const [transactions, setTransactions] = useState<readonly Transaction[]>([]);
   if (selectedScopeKey !== scopeKey) {
     setSelectedScopeKey(scopeKey);
-    setTransactions([]);
+    if (transactions.length > 0) setTransactions([]);
   }
 
-  const isActive = transactions.length > 0;
-  const clearSelection = () => setTransactions([]);
-  useBackPress(isActive, clearSelection);
-
-  function toggleTransaction(transaction: Transaction) {
-    playSelectionHaptic();
-    setTransactions((current) => {
-      const others = current.filter(({ id }) => id !== transaction.id);
-      return others.length < current.length ? others : [...current, transaction];
-    });
-  }
-
-  return {
-    transactions,
-    isActive,
-    isSelected: (id) => transactions.some((transaction) => transaction.id === id),
-    toggleTransaction,
-    selectTransactions: setTransactions,
-    clearSelection,
-  };
+  const selection = useMemo(
+    (): Selection => ({
+      transactions,
+      isActive: transactions.length > 0,
+      isSelected: (id) => transactions.some((transaction) => transaction.id === id),
+      toggleTransaction(transaction) {
+        playSelectionHaptic();
+        setTransactions((current) => {
+          const others = current.filter(({ id }) => id !== transaction.id);
+          return others.length < current.length ? others : [...current, transaction];
+        });
+      },
+      selectTransactions: setTransactions,
+      clearSelection: () => setTransactions([]),
+    }),
+    [transactions],
+  );
+  useBackPress(selection.isActive, selection.clearSelection);
+  return selection;
 }

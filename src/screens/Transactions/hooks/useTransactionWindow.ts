@@ -15,12 +15,16 @@ export function useTransactionWindow(filter: TransactionFilter) {
     useFocusedQueryOptions(),
   );
 
-  function loadPage(direction: 'newer' | 'older') {
-    // currentData is undefined while the previous page is still loading.
-    const loaded = query.currentData;
-    if (!loaded || !(direction === 'older' ? loaded.hasOlder : loaded.hasNewer)) return;
-    setState({ filterKey, bounds: extendBounds(state.bounds, loaded.transactions, direction) });
+  // FlashList reports reaching an end only once, so a request made during a load waits for it.
+  const [requestedDirection, requestPage] = useState<'newer' | 'older' | null>(null);
+  const loaded = query.currentData;
+  if (requestedDirection !== null && loaded && state.filterKey === filterKey) {
+    requestPage(null);
+    if (requestedDirection === 'older' ? loaded.hasOlder : loaded.hasNewer) {
+      const bounds = extendBounds(state.bounds, loaded.transactions, requestedDirection);
+      setState({ filterKey, bounds });
+    }
   }
 
-  return { query, loadPage };
+  return { query, requestPage };
 }
