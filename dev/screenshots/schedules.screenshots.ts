@@ -15,9 +15,11 @@ test('subscriptions', async ({ app }) => {
   await app.captureScreenshots('subscriptions-mark-paid');
   await app.pressButton('Confirm payment');
   await app.captureScreenshots('subscriptions-no-results');
-  await app.pressButton('Undo');
+});
 
-  await app.pressButton(/^Gym, .*Overdue$/);
+test('subscription detail', async ({ app }) => {
+  await app.openApp({ data: 'sample' });
+  await app.pressButton(/^Gym, .*Overdue/);
   await app.getByRole('heading', 'Payment history').waitFor();
   await app.captureScreenshots('subscription-detail-overdue');
   await app.pressButton('Edit');

@@ -42,6 +42,7 @@ function DueRow({ due }: { due: Due }) {
       aria-label={[due.name, money.format(due.amount), dueText].join(', ')}
       title={due.name}
       subtitle={dueText}
+      isSubtitleMultiline
       subtitleColor={getDueColor(due, today)}
       leading={
         isLoan ? (

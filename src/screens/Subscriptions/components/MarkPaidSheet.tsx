@@ -52,6 +52,7 @@ function PaymentFields({ subscription }: { subscription: Subscription }) {
         <ListRow
           title={name}
           subtitle={formatDueDate(nextDueDate)}
+          isSubtitleMultiline
           leading={<SubscriptionTile subscription={subscription} />}
           trailing={<Amount amount={amount} />}
         />

@@ -64,7 +64,12 @@ export function PayableSubscriptionCard({
     <ListCard>
       <SubscriptionRow subscription={subscription} status={status} />
       <View style={tw`flex-row items-center gap-2 pl-4`}>
-        <Text variant="caption" weight="medium" color={DUE_TEXT_COLORS[status]} style={tw`flex-1`}>
+        <Text
+          variant="caption"
+          weight="medium"
+          color={DUE_TEXT_COLORS[status]}
+          style={tw`flex-1 py-2`}
+        >
           {formatDueDate(subscription.nextDueDate)}
         </Text>
         <Button
