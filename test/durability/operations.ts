@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { createNodeArchiveContext } from '../../dev/node/nodeArchiveContext';
-import { listStoredReceiptNames } from '../../src/database/backupRepository';
+import { listReferencedReceiptNames } from '../../src/database/receiptRepository';
 import { openDatabase } from '../../src/database/openDatabase';
 import { RECORD_TABLE_NAMES } from '../../src/database/tableNames';
 import { detectColumnMapping } from '../../src/domain/csv/columnRoles';
@@ -33,7 +33,7 @@ export async function computeStateDigest({ database, fileStorage }) {
       JSON.stringify(await database.selectAll(`SELECT * FROM ${tableName} ORDER BY rowid`)),
     );
   }
-  for (const name of await listStoredReceiptNames(database)) {
+  for (const name of await listReferencedReceiptNames(database)) {
     hash.update(await fileStorage.readBytes(getReceiptUri(fileStorage, name)));
   }
   return hash.digest('hex');

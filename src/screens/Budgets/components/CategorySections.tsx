@@ -2,69 +2,45 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Amount } from '../../../components/Amount';
 import { useLedger } from '../../../components/hooks/useLedger';
-import { useMoney } from '../../../components/hooks/useMoney';
 import { ListRow, type ListRowProps } from '../../../components/ListRow';
 import { PagedListCard } from '../../../components/PagedListCard';
 import { CategoryTile } from '../../../components/records/CategoryTile';
 import { SectionLabel } from '../../../components/SectionLabel';
-import { Text } from '../../../components/Text';
 import type { CategoryProgress } from '../../../domain/budget';
 import { getMonthRange, type Month } from '../../../domain/dates';
 import type { GroupTotal } from '../../../domain/transaction';
 import { useTranslate } from '../../../i18n/useTranslate';
-import { BUDGET_TONES, BudgetBar } from './BudgetBar';
+import { BudgetProgressRow } from './BudgetProgressRow';
 
 const UNLIMITED_PAGE_SIZE = 8;
 
-interface CategoryRowProps extends Partial<ListRowProps> {
-  month: Month;
-  categoryId: string;
-}
-
-/** Opens the category's expenses in `month`. */
-function CategoryRow({ month, categoryId, ...rowProps }: CategoryRowProps) {
+/** The props of a row that opens the category's expenses in `month`. */
+function useCategoryRowProps(month: Month, categoryId: string): ListRowProps {
   const navigation = useNavigation();
   const category = useLedger().getCategory(categoryId);
   const filter = { categoryIds: [categoryId], ...getMonthRange(month) };
+  return {
+    title: category.name,
+    leading: <CategoryTile category={category} />,
+    onPress: () => navigation.navigate('TransactionSearch', { filter }),
+  };
+}
+
+export function LimitedCategoryRow({
+  month,
+  progress,
+}: {
+  month: Month;
+  progress: CategoryProgress;
+}) {
   return (
-    <ListRow
-      title={category.name}
-      leading={<CategoryTile category={category} />}
-      onPress={() => navigation.navigate('TransactionSearch', { filter })}
-      {...rowProps}
-    />
+    <BudgetProgressRow {...useCategoryRowProps(month, progress.categoryId)} progress={progress} />
   );
 }
 
-function LimitedCategoryRow({ month, progress }: { month: Month; progress: CategoryProgress }) {
-  const t = useTranslate();
-  const money = useMoney();
-  const { categoryId, status, percent, remaining } = progress;
-  const { name } = useLedger().getCategory(categoryId);
-  const amountTexts = { spent: money.format(progress.spent), limit: money.format(progress.limit) };
-  return (
-    <CategoryRow
-      month={month}
-      categoryId={categoryId}
-      aria-label={t('budgets.categories.rowLabel', {
-        ...amountTexts,
-        name,
-        remaining: money.format(remaining),
-        status: t(`budgets.status.${status}`),
-      })}
-      subtitle={t('budgets.categories.spentOfLimit', amountTexts)}
-      isSubtitleMultiline
-      trailing={
-        <>
-          <Amount amount={remaining} color={BUDGET_TONES[status]} maxWidthRatio={0.3} />
-          <Text variant="caption" color="textMuted">
-            {t('budgets.percentUsed', { percent })}
-          </Text>
-        </>
-      }
-      footer={<BudgetBar progress={progress} />}
-    />
-  );
+function UnlimitedCategoryRow({ month, total }: { month: Month; total: GroupTotal }) {
+  const rowProps = useCategoryRowProps(month, total.id);
+  return <ListRow {...rowProps} trailing={<Amount amount={total.amount} />} hasChevron />;
 }
 
 export function LimitedCategorySection(props: { month: Month; categories: CategoryProgress[] }) {
@@ -105,15 +81,7 @@ export function UnlimitedCategorySection({
       <PagedListCard
         items={totals}
         pageSize={UNLIMITED_PAGE_SIZE}
-        renderItem={({ id, amount }) => (
-          <CategoryRow
-            key={id}
-            month={month}
-            categoryId={id}
-            trailing={<Amount amount={amount} />}
-            hasChevron
-          />
-        )}
+        renderItem={(total) => <UnlimitedCategoryRow key={total.id} month={month} total={total} />}
       />
     </>
   );

@@ -1,3 +1,33 @@
-export function BudgetSection(_props: { report: unknown }) {
-  return null;
+import { ListCard } from '../../../components/Card';
+import { useDates } from '../../../components/hooks/useDates';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { useTranslate } from '../../../i18n/useTranslate';
+import type { Report } from '../../../services/reportService';
+import { BudgetProgressRow, LimitedCategoryRow } from '../../Budgets';
+
+export function BudgetSection({
+  report: { period, monthBudgets, categoryBudgets },
+}: {
+  report: Report;
+}) {
+  const t = useTranslate();
+  const { formatMonth } = useDates();
+  if (monthBudgets.length === 0) return null;
+  return (
+    <>
+      <SectionLabel title={t('reports.sections.budgets')} />
+      <ListCard>
+        {monthBudgets.map((progress) => (
+          <BudgetProgressRow
+            key={progress.month}
+            title={formatMonth(progress.month)}
+            progress={progress}
+          />
+        ))}
+        {categoryBudgets.map((progress) => (
+          <LimitedCategoryRow key={progress.categoryId} month={period.month} progress={progress} />
+        ))}
+      </ListCard>
+    </>
+  );
 }
