@@ -7,6 +7,9 @@ import { Text } from '../../../components/Text';
 import { useTranslate } from '../../../i18n/useTranslate';
 import { useAppTheme } from '../../../theme/appTheme';
 
+// An empty bar would look as if the work had not started.
+const MIN_VISIBLE_RATIO = 0.08;
+
 interface ProgressProps {
   label: string;
   ratio: number;
@@ -20,7 +23,7 @@ export function ProgressPanel({ label, ratio }: ProgressProps) {
       <Text aria-live="polite" weight="semibold" style={tw`text-center`}>
         {label}
       </Text>
-      <ProgressBar label={label} ratio={ratio} />
+      <ProgressBar label={label} ratio={Math.max(ratio, MIN_VISIBLE_RATIO)} />
     </View>
   );
 }
