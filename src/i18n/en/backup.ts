@@ -29,7 +29,7 @@ export const backup = {
     uploading: 'Uploading',
     storing: 'Saving to Google Drive',
     done: 'Backup complete',
-    downloading: 'Downloading your backup',
+    downloading: 'Downloading',
     checking: 'Checking your backup',
     restoring: 'Restoring your records',
     keepOpen: 'Keep Pennyfern open',
@@ -58,9 +58,9 @@ export const backup = {
   file: {
     title: 'Backup file',
     save: 'Save a backup file',
-    saveDescription: 'Every record and receipt in one file, with no account needed',
+    saveDescription: 'Every record and receipt, with no account needed',
     restore: 'Restore from a file',
-    restoreDescription: 'Bring back a backup that you saved on this phone or another',
+    restoreDescription: 'A backup file from this phone or another',
   },
   restore: {
     button: 'Restore a backup',
@@ -71,14 +71,15 @@ export const backup = {
     confirm: 'Restore',
     done: 'Backup restored',
     backupColumn: 'Backup',
-    phoneColumn: 'This phone',
+    phoneColumn: 'Phone',
     date: 'As of',
     transactions: 'Transactions',
     receipts: 'Receipts',
     otherRecords: 'Other records',
     count: '{{count, number}}',
     comparison: '{{label}}: {{backupValue}} in the backup, {{phoneValue}} on this phone',
-    newer_one: '{{count}} transaction was added or edited after this backup. That will be lost.',
+    newer_one:
+      '{{count}} transaction was added or edited after this backup. That change will be lost.',
     newer_other:
       '{{count, number}} transactions were added or edited after this backup. Those changes will be lost.',
   },
