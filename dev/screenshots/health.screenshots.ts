@@ -7,10 +7,10 @@ test('health', async ({ app }) => {
   await app.openApp({ data: 'sample', sql: LOW_INCOME_SQL });
   await app.openDrawerItem('Health');
   await app.page.getByText('May so far').waitFor();
-  await app.captureScreenshots('health-full', { height: 1880 });
+  await app.captureScreenshots('health-full', { height: 1960 });
   await app.pressButton('Previous month');
   await app.page.getByText('April check-up').waitFor();
-  await app.captureScreenshots('health-overspending', { height: 1880 });
+  await app.captureScreenshots('health-overspending', { height: 1960 });
   await app.pressButton('Next month');
   await app.pressButton('Next month');
   await app.page.getByText('No income in June').waitFor();

@@ -12,7 +12,7 @@ test('net worth with sample data', async ({ app }) => {
   await app.captureScreenshots('net-worth-card-full');
   await app.pressButton(/^Net worth/);
   await app.page.getByText('Month by month').waitFor();
-  await app.captureScreenshots('net-worth-full', { height: 1560 });
+  await app.captureScreenshots('net-worth-full', { height: 1620 });
   await app.pressButton(/^Index fund/);
   await app.captureScreenshots('net-worth-edit-item');
   await app.pressButton('Delete asset');

@@ -5,7 +5,6 @@ export const health = {
     titleSoFar: '{{month}} so far',
     goodCount_one: '{{count}} of {{total}} looks good',
     goodCount_other: '{{count}} of {{total}} look good',
-    saved: 'Saved',
     noIncomeTitle: 'No income in {{month}}',
     noIncomeMessage: 'Add what you earned, and these six checks will fill in.',
     addIncome: 'Add income',

@@ -13,7 +13,7 @@ export const loans = {
   paidOff: 'Paid off',
   repaid: 'repaid',
   percentRepaid: '{{percent}}% repaid',
-  perMonthAtRate: '{{amount}}/month · {{rate}}%',
+  perMonthAtRate: '{{amount}}/month at {{rate}}%',
   principalAtRate: '{{amount}} at {{rate}}%',
   stillOwed: 'Still owed',
   owed: 'owed',

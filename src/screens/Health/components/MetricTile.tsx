@@ -60,24 +60,26 @@ export function MetricTile({ name, report }: MetricTileProps) {
   return (
     <Card>
       <View accessible testID={name} style={tw`flex-row items-center gap-3`}>
-        <IconTile name={icon} color={color} size={44} />
-        <View style={tw`flex-1 items-start gap-1`}>
+        <IconTile name={icon} color={color} size={48} />
+        <View style={tw`flex-1 gap-0.5`}>
           <Text weight="semibold">{t(`health.${name}.title`)}</Text>
-          {rating ? (
-            <Badge
-              label={t(`health.${name}.${rating}`)}
-              tone={RATING_APPEARANCES[rating].tone}
-              icon={RATING_APPEARANCES[rating].icon}
-            />
-          ) : (
-            <Badge label={t('health.notEnoughData')} tone="neutral" />
-          )}
+          <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1`}>
+            {value !== null && (
+              <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit style={tw`shrink`}>
+                {value}
+              </Text>
+            )}
+            {rating ? (
+              <Badge
+                label={t(`health.${name}.${rating}`)}
+                tone={RATING_APPEARANCES[rating].tone}
+                icon={RATING_APPEARANCES[rating].icon}
+              />
+            ) : (
+              <Badge label={t('health.notEnoughData')} tone="neutral" />
+            )}
+          </View>
         </View>
-        {value !== null && (
-          <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit style={tw`max-w-[45%]`}>
-            {value}
-          </Text>
-        )}
       </View>
       <MetricVisual name={name} report={report} />
       <View accessible style={tw`gap-0.5 px-3 py-2.5 rounded-field bg-background`}>

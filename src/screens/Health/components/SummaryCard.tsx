@@ -73,7 +73,7 @@ export function SummaryCard({ report }: { report: HealthReport }) {
         <Stat label={t('common.expenses')} labelColor="onGradientMuted">
           <Amount amount={totals.expense} color="onGradient" />
         </Stat>
-        <Stat label={t('health.summary.saved')} labelColor="onGradientMuted">
+        <Stat label={t('common.net')} labelColor="onGradientMuted">
           <Amount amount={calculateNet(totals)} color="onGradient" />
         </Stat>
       </StatRow>
