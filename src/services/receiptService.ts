@@ -54,7 +54,7 @@ export async function listUnreferencedReceipts({
 }: CleanupContext): Promise<string[]> {
   const fileNames = await fileStorage.listEntryNames(getReceiptDirectoryUri(fileStorage));
   if (fileNames.length === 0) return [];
-  const referencedNames = new Set(await listReferencedReceiptNames(database));
+  const referencedNames = await listReferencedReceiptNames(database);
   return fileNames.filter((fileName) => !referencedNames.has(fileName));
 }
 
@@ -66,7 +66,7 @@ export async function deleteUnusedReceipts(
   if (fileNames.length === 0) return;
   // The database transaction keeps a save or a restore from running between check and deletion.
   await database.runInTransaction(async (executor) => {
-    const referencedNames = new Set(await listReferencedReceiptNames(executor));
+    const referencedNames = await listReferencedReceiptNames(executor);
     for (const fileName of fileNames) {
       if (referencedNames.has(fileName) || isRetained(fileName)) continue;
       await fileStorage.deleteEntry(getReceiptUri(fileStorage, fileName));
