@@ -2,7 +2,7 @@ const parameters = new URLSearchParams(window.location.search);
 
 /** Settings of the browser preview, read from the URL's query string. */
 export const previewOptions = {
-  /** 'empty', 'sample' or a transaction count. Loaded only into a database without transactions. */
+  /** 'empty', 'sample', 'extreme' or a transaction count. Loaded only into a database without transactions. */
   dataSet: parameters.get('data'),
   currencyCode: parameters.get('currency') ?? 'EUR',
   /** Runs after the data set has loaded. */

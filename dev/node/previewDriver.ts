@@ -3,7 +3,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import type { Preferences } from '../../src/domain/preferences';
 
 export interface OpenOptions {
-  /** 'empty', 'sample' or a transaction count. Without it the app starts as a fresh install. */
+  /** 'empty', 'sample', 'extreme' or a transaction count. Without it the app starts as a fresh install. */
   data?: string;
   currency?: string;
   /** Runs after the data set has loaded. */
@@ -17,6 +17,25 @@ export interface OpenOptions {
 const DEFAULT_NOW = '2026-05-18T09:30';
 const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
 const ANIMATION_SETTLE_MS = 500;
+
+interface CaptureOptions {
+  /** Enlarges the viewport, to show a whole page. */
+  height?: number;
+  /** Approximates the system's text size setting, which a browser lacks. */
+  textScale?: number;
+}
+
+/** Runs in the page. Like the Text component, it enlarges large text by at most 1.4. */
+function scaleText(textScale: number): void {
+  for (const element of document.querySelectorAll<HTMLElement>('[dir=auto]:not([data-scaled])')) {
+    const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
+    if (!fontFamily.includes('Inter')) continue;
+    const factor = parseFloat(fontSize) >= 20 ? Math.min(1.4, textScale) : textScale;
+    element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
+    element.dataset.scaled = '';
+  }
+}
 
 function createPreviewDriver(page: Page) {
   const getByRole = (role: Parameters<Page['getByRole']>[0], name: string | RegExp) =>
@@ -43,12 +62,14 @@ function createPreviewDriver(page: Page) {
       await getByRole('menuitem', name).click();
     },
 
-    /** Writes screenshots/<name>-light.png and -dark.png. `height` enlarges the viewport for both. */
-    async captureScreenshots(name: string, { height }: { height?: number } = {}) {
+    /** Writes screenshots/<name>-light.png and -dark.png. */
+    async captureScreenshots(name: string, { height, textScale }: CaptureOptions = {}) {
       const viewport = page.viewportSize();
       if (height && viewport) await page.setViewportSize({ ...viewport, height });
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme });
+        await expect(page.getByLabel('Loading').filter({ visible: true })).toHaveCount(0);
+        if (textScale) await page.evaluate(scaleText, textScale);
         await page.waitForTimeout(ANIMATION_SETTLE_MS);
         await page.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });
       }

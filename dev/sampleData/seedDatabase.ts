@@ -1,10 +1,11 @@
 import type { Adapters } from '../../src/adapters/adapters';
 import { upsertRecordCurrency } from '../../src/database/currencyRepository';
-import { createDatabase } from '../../src/database/database';
+import { createDatabase, type Database } from '../../src/database/database';
 import { openDatabase } from '../../src/database/openDatabase';
 import { findFirstTransactionDate } from '../../src/database/totalsRepository';
 import { findCurrency } from '../../src/domain/currencies';
 import type { RecordContext } from '../../src/services/serviceContext';
+import { applyExtremeValues } from './extremeValues';
 import { addGeneratedTransactions } from './generatedTransactions';
 import { addSampleBudgets } from './sampleBudgets';
 import { addSampleLoans } from './sampleLoans';
@@ -14,7 +15,7 @@ import { addSampleSchedules } from './sampleSchedules';
 import { addSampleTransactions } from './sampleTransactions';
 
 export interface SeedOptions {
-  /** 'empty', 'sample', or a transaction count. All but 'empty' include every kind of record. */
+  /** 'empty', 'sample', 'extreme' or a transaction count. All but 'empty' include every kind of record. */
   dataSet: string;
   currencyCode: string;
   sql?: string | null;
@@ -27,7 +28,7 @@ export async function loadDataSet(context: RecordContext, options: SeedOptions):
   await upsertRecordCurrency(context.database, currency);
 
   if (dataSet !== 'empty') {
-    if (dataSet === 'sample') await addSampleTransactions(context);
+    if (dataSet === 'sample' || dataSet === 'extreme') await addSampleTransactions(context);
     else await addGeneratedTransactions(context, Number(dataSet));
     await addSampleSchedules(context);
     await addSampleLoans(context);
@@ -35,6 +36,7 @@ export async function loadDataSet(context: RecordContext, options: SeedOptions):
     await addSampleSavings(context);
     await addSampleNetWorth(context);
   }
+  if (dataSet === 'extreme') await applyExtremeValues(context.database);
   if (sql) await context.database.runScript(sql);
 }
 
@@ -43,7 +45,14 @@ export async function seedDatabase(adapters: Adapters, options: SeedOptions): Pr
   const database = createDatabase(adapters.databaseFile);
   await openDatabase(database);
   if ((await findFirstTransactionDate(database)) === null) {
-    await loadDataSet({ ...adapters, database }, options);
+    // One commit instead of hundreds, which are slow in the browser's file system.
+    await database.runInTransaction((executor) => {
+      const runInTransaction: Database['runInTransaction'] = (callback) => callback(executor);
+      return loadDataSet(
+        { ...adapters, database: { ...database, ...executor, runInTransaction } },
+        options,
+      );
+    });
   }
   await database.close();
 }

@@ -29,10 +29,23 @@ interface TrendChartProps {
   /** The point selected before any tap; the last one with an amount by default. */
   initialIndex?: number;
   height?: number;
+  /** Starts the vertical axis near the smallest amount, so that changes in a large total show. */
+  isZoomed?: boolean;
 }
 
 function listCoordinates(amounts: (number | null | undefined)[]) {
   return amounts.flatMap((y, x) => (typeof y === 'number' ? [{ x, y }] : []));
+}
+
+function calculateVerticalAxis(values: number[], isZoomed = false) {
+  const lowest = Math.min(...values);
+  const highest = Math.max(...values);
+  const zoomedMinY = lowest - (highest - lowest) / 2;
+  if (isZoomed && highest > lowest && zoomedMinY > 0) {
+    return { minY: zoomedMinY, maxY: highest, baselineY: zoomedMinY };
+  }
+  const minY = Math.min(0, lowest);
+  return { minY, maxY: Math.max(minY + 1, 0, highest), baselineY: 0 };
 }
 
 /** An area chart of amounts over time. A tap selects the nearest point. */
@@ -46,8 +59,7 @@ export function TrendChart({ title, points, height = 160, ...props }: TrendChart
   const data = listCoordinates(points.map((point) => point.amount));
   const referenceData = listCoordinates(points.map((point) => point.referenceAmount));
   const values = [...data, ...referenceData].map(({ y }) => y);
-  const minY = Math.min(0, ...values);
-  const maxY = Math.max(minY + 1, 0, ...values);
+  const { minY, maxY, baselineY } = calculateVerticalAxis(values, props.isZoomed);
   const maxX = points.length - 1;
   const selected =
     data.find(({ x }) => points[x]?.label === tappedLabel) ??
@@ -90,7 +102,13 @@ export function TrendChart({ title, points, height = 160, ...props }: TrendChart
               <Stop offset="1" stopColor={color} stopOpacity={0.02} />
             </LinearGradient>
           </Defs>
-          <Line x1={0} x2={width} y1={toPixelY(0)} y2={toPixelY(0)} stroke={colors.border} />
+          <Line
+            x1={0}
+            x2={width}
+            y1={toPixelY(baselineY)}
+            y2={toPixelY(baselineY)}
+            stroke={colors.border}
+          />
           {referenceData.length > 1 && (
             <VictoryLine {...plotProps} data={referenceData} style={{ data: guideStyle }} />
           )}
@@ -98,7 +116,7 @@ export function TrendChart({ title, points, height = 160, ...props }: TrendChart
             <VictoryArea
               {...plotProps}
               data={data}
-              y0={() => 0}
+              y0={() => baselineY}
               style={{ data: { fill: `url(#${gradientId})`, stroke: color, strokeWidth: 2.5 } }}
             />
           )}

@@ -33,6 +33,7 @@ export function HistoryCard({ history }: { history: NetWorthSnapshot[] }) {
       <SectionLabel title={t('netWorth.history.title')} />
       <Card>
         <TrendChart
+          isZoomed
           title={t('netWorth.history.title')}
           points={listMonthPoints(amounts, currentMonth, formatMonth)}
           color={NET_WORTH_COLOR}
