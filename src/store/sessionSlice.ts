@@ -9,10 +9,12 @@ export interface SessionState {
   isLocked: boolean;
   /** Set when any query or write finds the database file corrupt. */
   isDatabaseCorrupt: boolean;
+  /** Backups restored since launch. A dependency of effects that must run again after a restore. */
+  restoreCount: number;
 }
 
 export function createSessionState(today: LocalDate): SessionState {
-  return { today, isLocked: false, isDatabaseCorrupt: false };
+  return { today, isLocked: false, isDatabaseCorrupt: false, restoreCount: 0 };
 }
 
 export const sessionSlice = createSlice({
@@ -24,6 +26,9 @@ export const sessionSlice = createSlice({
     },
     setLocked(state, { payload }: PayloadAction<boolean>) {
       state.isLocked = payload;
+    },
+    incrementRestoreCount(state) {
+      state.restoreCount += 1;
     },
     clearDatabaseCorruption(state) {
       state.isDatabaseCorrupt = false;
@@ -38,4 +43,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { setToday, setLocked, clearDatabaseCorruption } = sessionSlice.actions;
+export const { setToday, setLocked, incrementRestoreCount, clearDatabaseCorruption } =
+  sessionSlice.actions;

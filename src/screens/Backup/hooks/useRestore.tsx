@@ -12,6 +12,7 @@ import { recoverFromArchive } from '../../../services/backup/recoveryService';
 import { restoreArchive } from '../../../services/backup/restoreArchive';
 import { baseApi, RECORD_TAGS } from '../../../store/baseApi';
 import { useAppDispatch, useServiceContext, useUpdatePreferences } from '../../../store/hooks';
+import { incrementRestoreCount } from '../../../store/sessionSlice';
 import type { Progress } from '../components/ProgressPanel';
 import { RestoreProgressDialog } from '../components/RestoreProgressDialog';
 import { useConfirmRestore } from './useConfirmRestore';
@@ -39,6 +40,7 @@ export function useRestore({ onRecovered }: RestoreOptions = {}) {
     });
     if (onRecovered) onRecovered();
     else dispatch(baseApi.util.invalidateTags([...RECORD_TAGS]));
+    dispatch(incrementRestoreCount());
   }
 
   /** Deletes the file at `uri`, a copy in the cache. Resolves with false when the user declines. */
