@@ -32,8 +32,8 @@ export function calculateSavingsProgress(saved: number, target: number): Savings
 }
 
 export function validateSavedAmount(saved: number): ValidationResult {
-  if (saved < 0) return 'goals.contributions.exceedsSaved';
-  if (saved > LIMITS.maxAmount) return 'goals.contributions.totalTooLarge';
+  if (saved < 0) return 'savings.exceedsSaved';
+  if (saved > LIMITS.maxAmount) return 'savings.totalTooLarge';
   return validateAmount(saved, { isZeroAllowed: true });
 }
 
@@ -52,6 +52,7 @@ export function listMonthlyBalances(
   const monthCount = Math.min(MAX_CHART_MONTH_COUNT, countMonthsBetween(firstDate, today) + 1);
   return listMonthsEndingAt(getMonth(today), monthCount).map((month) => {
     const laterContributions = contributions.filter(({ date }) => getMonth(date) > month);
-    return saved - sumAmounts(laterContributions, ({ amount }) => amount);
+    // Deleting a contribution that a later withdrawal drew on can make the difference negative.
+    return Math.max(0, saved - sumAmounts(laterContributions, ({ amount }) => amount));
   });
 }

@@ -1,29 +1,16 @@
 import {
   calculateAmortizationSchedule,
-  calculateMonthlyInterest,
-  RATE_DECIMAL_COUNT,
   sumInterest,
   type Installment,
   type LoanTerms,
 } from './amortization';
 import { addDaysToDate, type LocalDate } from './dates';
 import type { Due, DueQuery } from './due';
-import { LIMITS } from './limits';
 import { sumAmounts } from './money';
 import { countOccurrencesBefore, getOccurrenceDate, type Schedule } from './schedule';
 import type { TransactionInput } from './transaction';
-import {
-  assertValid,
-  validateAmount,
-  validateDate,
-  validateName,
-  type ValidationResult,
-} from './validation';
 
-const MAX_LOAN_MONTH_COUNT = 480;
-const MAX_ANNUAL_RATE_PERCENT = 100;
 const LOAN_REMINDER_DAYS = 3;
-const EXTRA_AMOUNT_RATIOS = [0.1, 0.25, 0.5];
 
 export interface Loan extends LoanTerms {
   id: string;
@@ -173,77 +160,4 @@ export function createPaymentExpense(
 ): TransactionInput {
   const { id, name, categoryId, paymentMethodId } = loan;
   return { type: 'expense', amount, date, categoryId, paymentMethodId, note: name, loanId: id };
-}
-
-export interface ExtraPaymentEffect {
-  savedMonthCount: number;
-  savedInterestAmount: number;
-  endDate: LocalDate;
-}
-
-/** The effect of adding `extraAmount` to every unpaid instalment. */
-export function simulateExtraPayment(
-  summary: LoanSummary,
-  extraAmount: number,
-): ExtraPaymentEffect {
-  const { loan, paidCount } = summary;
-  const installments = calculateAmortizationSchedule({
-    principalAmount: summary.outstandingAmount,
-    annualRatePercent: loan.annualRatePercent,
-    monthCount: loan.monthCount - paidCount,
-    installmentAmount: loan.installmentAmount + extraAmount,
-  });
-  return {
-    savedMonthCount: summary.remainingCount - installments.length,
-    savedInterestAmount: summary.remainingInterestAmount - sumInterest(installments),
-    endDate: getInstallmentDate(loan, paidCount + installments.length),
-  };
-}
-
-/** Distinct round amounts near a tenth, a quarter and a half of `installmentAmount`, ascending. */
-export function suggestExtraAmounts(installmentAmount: number): number[] {
-  const amounts = EXTRA_AMOUNT_RATIOS.map((ratio) =>
-    Number(Math.ceil(installmentAmount * ratio).toPrecision(1)),
-  );
-  return [...new Set(amounts)];
-}
-
-export function validateAnnualRate(annualRatePercent: number): ValidationResult {
-  const isInRange = annualRatePercent >= 0 && annualRatePercent <= MAX_ANNUAL_RATE_PERCENT;
-  if (!isInRange) return 'loans.validation.rateRange';
-  const roundedRate = Number(annualRatePercent.toFixed(RATE_DECIMAL_COUNT));
-  return roundedRate === annualRatePercent ? null : 'loans.validation.rateDecimals';
-}
-
-export function validateMonthCount(monthCount: number): ValidationResult {
-  const isInRange = monthCount >= 1 && monthCount <= MAX_LOAN_MONTH_COUNT;
-  return isInRange && Number.isInteger(monthCount) ? null : 'loans.validation.monthCount';
-}
-
-/** Requires the other members of `terms` to be valid. */
-export function validateInstallmentAmount(terms: LoanTerms): ValidationResult {
-  const amountErrorKey = validateAmount(terms.installmentAmount);
-  if (amountErrorKey !== null) return amountErrorKey;
-
-  const firstInterest = calculateMonthlyInterest(terms.principalAmount, terms.annualRatePercent);
-  if (terms.installmentAmount <= firstInterest) return 'loans.validation.installmentTooLow';
-
-  const lastAmount = calculateAmortizationSchedule(terms).at(-1)?.amount ?? 0;
-  return lastAmount > LIMITS.maxAmount ? 'loans.validation.lastInstallmentTooLarge' : null;
-}
-
-export function validatePaidCount(paidCount: number, terms: LoanTerms): ValidationResult {
-  if (!Number.isInteger(paidCount) || paidCount < 0) return 'loans.validation.paidCountInvalid';
-  const installmentCount = calculateAmortizationSchedule(terms).length;
-  return paidCount > installmentCount ? 'loans.validation.paidCountTooHigh' : null;
-}
-
-export function assertValidLoan(input: LoanInput): void {
-  assertValid('name', validateName(input.name));
-  assertValid('principalAmount', validateAmount(input.principalAmount));
-  assertValid('annualRatePercent', validateAnnualRate(input.annualRatePercent));
-  assertValid('monthCount', validateMonthCount(input.monthCount));
-  assertValid('installmentAmount', validateInstallmentAmount(input));
-  assertValid('startDate', validateDate(input.startDate));
-  assertValid('paidInstallmentCount', validatePaidCount(input.paidInstallmentCount, input));
 }

@@ -8,13 +8,13 @@ import {
 } from './amortization';
 import type { LocalDate } from './dates';
 import { createAmountSchema, createTextSchema } from './fieldSchemas';
+import type { LoanInput } from './loan';
 import {
   validateAnnualRate,
   validateInstallmentAmount,
   validateMonthCount,
   validatePaidCount,
-  type LoanInput,
-} from './loan';
+} from './loanValidation';
 import { parseAmount, parseValidAmount } from './money';
 import { validateDate, validateName, type ValidationResult } from './validation';
 

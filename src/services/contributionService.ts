@@ -10,7 +10,7 @@ export function createContribution({ clock, crypto }: RecordContext, amount: num
 /** The saved amount without a contribution of `amount`. Throws when later withdrawals depend on it. */
 export function reverseContribution(saved: number, amount: number): number {
   if (amount > saved) {
-    throw new AppError('goals.contributions.alreadyWithdrawn', 'contribution amount exceeds saved');
+    throw new AppError('savings.alreadyWithdrawn', 'contribution amount exceeds saved');
   }
   assertValid('saved', validateSavedAmount(saved - amount));
   return saved - amount;

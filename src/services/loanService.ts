@@ -13,7 +13,6 @@ import { calculateAmortizationSchedule, type Installment } from '../domain/amort
 import { AppError } from '../domain/appError';
 import { compareDates, type LocalDate } from '../domain/dates';
 import {
-  assertValidLoan,
   createPaymentExpense,
   getNextDueDate,
   sumMonthlyInstallments,
@@ -23,6 +22,7 @@ import {
   type LoanPayment,
   type LoanSummary,
 } from '../domain/loan';
+import { assertValidLoan } from '../domain/loanValidation';
 import { sumAmounts } from '../domain/money';
 import {
   assertValid,

@@ -6,7 +6,7 @@ import {
   suggestInstallmentAmount,
   sumInterest,
 } from '../../src/domain/amortization';
-import { validateInstallmentAmount } from '../../src/domain/loan';
+import { validateInstallmentAmount } from '../../src/domain/loanValidation';
 import { divideRoundingHalfUp, sumAmounts } from '../../src/domain/money';
 
 const PROPERTY_OPTIONS = { seed: 4, numRuns: 400 };

@@ -1,12 +1,11 @@
+import { simulateExtraPayment, suggestExtraAmounts } from '../../src/domain/extraPayment';
 import {
-  assertValidLoan,
   getInstallmentStatus,
   listUnpaidInstallmentDues,
-  simulateExtraPayment,
-  suggestExtraAmounts,
   sumMonthlyInstallments,
   summarizeLoan,
 } from '../../src/domain/loan';
+import { assertValidLoan } from '../../src/domain/loanValidation';
 import { buildLoanInput } from '../helpers/loanFixtures';
 
 const buildLoan = (overrides) => ({ id: 'loan-1', ...buildLoanInput(overrides) });

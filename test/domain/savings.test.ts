@@ -83,6 +83,15 @@ describe('listMonthlyBalances', () => {
     expect(listMonthlyBalances(300, contributions, TODAY)).toEqual([500, 500, 300]);
   });
 
+  test('is never negative after the contribution behind a withdrawal is deleted', () => {
+    const contributions = [
+      { date: '2026-05-02', amount: 100 },
+      { date: '2026-04-10', amount: -100 },
+    ];
+
+    expect(listMonthlyBalances(0, contributions, TODAY)).toEqual([0, 0]);
+  });
+
   test('lists at most six months', () => {
     expect(listMonthlyBalances(5, [{ date: '2020-01-01', amount: 5 }], TODAY)).toHaveLength(6);
   });

@@ -66,9 +66,9 @@ describe('emergency fund', () => {
   });
 
   test.each([
-    [-150001, 'goals.contributions.exceedsSaved'],
+    [-150001, 'savings.exceedsSaved'],
     [0, 'validation.amountNotPositive'],
-    [1_000_000_000_000, 'goals.contributions.totalTooLarge'],
+    [1_000_000_000_000, 'savings.totalTooLarge'],
   ])('a contribution of %i is refused', async (amount, messageKey) => {
     await expect(addFundContribution(context, amount)).rejects.toMatchObject({ messageKey });
   });
@@ -95,7 +95,7 @@ describe('emergency fund', () => {
     await addFundContribution(context, -155000);
 
     await expect(deleteFundContribution(context, id)).rejects.toMatchObject({
-      messageKey: 'goals.contributions.alreadyWithdrawn',
+      messageKey: 'savings.alreadyWithdrawn',
     });
   });
 
@@ -190,7 +190,7 @@ describe('goals', () => {
 
   test('a withdrawal above the saved amount is refused', async () => {
     await expect(contribute(-40001)).rejects.toMatchObject({
-      messageKey: 'goals.contributions.exceedsSaved',
+      messageKey: 'savings.exceedsSaved',
     });
   });
 

@@ -24,13 +24,13 @@ export function ContributionButtons({ account }: { account: SavingsAccount }) {
     <View style={tw`flex-row flex-wrap gap-2`}>
       <Button
         variant="neutral"
-        label={t('goals.contributions.withdraw.action')}
+        label={t('savings.withdraw.action')}
         isDisabled={account.progress.saved === 0}
         onPress={() => openSheet('withdraw')}
         style={tw`grow px-4`}
       />
       <Button
-        label={t('goals.contributions.add.action')}
+        label={t('savings.add.action')}
         onPress={() => openSheet('add')}
         style={[tw`px-4`, { flexGrow: 2 }]}
       />

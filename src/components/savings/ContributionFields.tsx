@@ -52,7 +52,7 @@ export function ContributionFields({ account: latestAccount, sign }: Contributio
           {shortcuts.map(({ name, amount }) => (
             <Chip
               key={name}
-              label={t(`goals.contributions.${name}Shortcut`, { amount: money.format(amount) })}
+              label={t(`savings.${name}Shortcut`, { amount: money.format(amount) })}
               isSelected={amount === typedAmount}
               onPress={() => setValue(formatAmountText(amount))}
             />
@@ -61,16 +61,16 @@ export function ContributionFields({ account: latestAccount, sign }: Contributio
       )}
       <Card>
         <StatRow>
-          <Stat label={t('goals.contributions.savedNow')}>
+          <Stat label={t('savings.savedNow')}>
             <Amount amount={saved} />
           </Stat>
-          <Stat label={t('goals.contributions.savedAfter', { percent: preview.percent })}>
+          <Stat label={t('savings.savedAfter', { percent: preview.percent })}>
             <Amount amount={preview.saved} />
           </Stat>
         </StatRow>
         <ProgressBar ratio={preview.saved / target} color={account.color} />
         <Text variant="caption" color="textMuted">
-          {t('goals.contributions.noTransaction')}
+          {t('savings.noTransaction')}
         </Text>
       </Card>
     </>

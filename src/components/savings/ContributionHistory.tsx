@@ -7,12 +7,12 @@ import { Amount } from '../Amount';
 import { Card, ListCard } from '../Card';
 import { listMonthPoints } from '../charts/monthPoints';
 import { TrendChart } from '../charts/TrendChart';
+import { useConfirmDelete } from '../hooks/useConfirmDelete';
 import { useDates } from '../hooks/useDates';
 import { useMoney } from '../hooks/useMoney';
 import { useWriteAction } from '../hooks/useWriteAction';
 import { IconTile } from '../Icon';
 import { ListRow } from '../ListRow';
-import { useConfirm } from '../overlays/ConfirmProvider';
 import { PagedListCard } from '../PagedListCard';
 import { SectionLabel } from '../SectionLabel';
 import type { SavingsAccount } from './savingsAccount';
@@ -32,7 +32,7 @@ function BalanceChart({ account, contributions }: ContributionHistoryProps) {
   const balances = listMonthlyBalances(account.progress.saved, contributions, today);
   if (balances.length < 2) return null;
 
-  const title = t('goals.contributions.chartTitle');
+  const title = t('savings.chartTitle');
   const points = listMonthPoints(balances, getMonth(today), formatMonth);
   return (
     <>
@@ -49,30 +49,28 @@ function ContributionRow(props: { account: SavingsAccount; contribution: Contrib
   const t = useTranslate();
   const { colors } = useAppTheme();
   const money = useMoney();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const runWrite = useWriteAction();
   const { formatDay, formatShortDate } = useDates();
   const { id, date, amount } = props.contribution;
+  const direction = amount > 0 ? 'add' : 'withdraw';
 
-  async function confirmAndDelete() {
-    const isConfirmed = await confirm({
-      title: t('goals.contributions.removeTitle'),
-      message: t('goals.contributions.removeMessage', {
-        amount: money.format(amount),
+  const confirmAndDelete = () =>
+    confirmDelete({
+      title: t(`savings.${direction}.removeTitle`),
+      message: t(`savings.${direction}.removeMessage`, {
+        amount: money.format(Math.abs(amount)),
         date: formatShortDate(date),
       }),
-      confirmLabel: t('goals.contributions.remove'),
-      isDestructive: true,
+      confirmLabel: t('savings.remove'),
+      deleteRecord: () => props.account.deleteContribution(id),
+      successMessage: { text: t('savings.removed') },
     });
-    if (!isConfirmed) return false;
-    await props.account.deleteContribution(id);
-    return { text: t('goals.contributions.removed') };
-  }
 
   return (
     <ListRow
-      accessibilityHint={t('goals.contributions.removeHint')}
-      title={t(`goals.contributions.${amount > 0 ? 'add' : 'withdraw'}.row`)}
+      accessibilityHint={t('savings.removeHint')}
+      title={t(`savings.${direction}.row`)}
       subtitle={formatDay(date)}
       leading={
         amount > 0 ? (
@@ -94,12 +92,12 @@ export function ContributionHistory({ account, contributions }: ContributionHist
   return (
     <>
       <BalanceChart account={account} contributions={contributions} />
-      <SectionLabel title={t('goals.contributions.historyTitle')} />
+      <SectionLabel title={t('savings.historyTitle')} />
       {contributions.length === 0 ? (
         <ListCard>
           <ListRow
-            title={t('goals.contributions.emptyTitle')}
-            subtitle={t('goals.contributions.emptyMessage')}
+            title={t('savings.emptyTitle')}
+            subtitle={t('savings.emptyMessage')}
             isSubtitleMultiline
             leading={<IconTile name="time-outline" color={colors.neutralFill} />}
           />

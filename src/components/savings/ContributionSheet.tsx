@@ -34,8 +34,8 @@ export function ContributionSheet({ account, direction, ...sheetProps }: Contrib
     const hasReachedTarget = progress.remaining > 0 && sign * amount >= progress.remaining;
     return {
       text: hasReachedTarget
-        ? t('goals.contributions.targetReached', { name })
-        : t(`goals.contributions.${direction}.done`, { amount: money.format(amount) }),
+        ? t('savings.targetReached', { name })
+        : t(`savings.${direction}.done`, { amount: money.format(amount) }),
       undo: () => account.deleteContribution(id),
     };
   }
@@ -43,8 +43,8 @@ export function ContributionSheet({ account, direction, ...sheetProps }: Contrib
   return (
     <FormSheet
       {...sheetProps}
-      title={t(`goals.contributions.${direction}.title`, { name })}
-      saveLabel={t(`goals.contributions.${direction}.save`)}
+      title={t(`savings.${direction}.title`, { name })}
+      saveLabel={t(`savings.${direction}.save`)}
       initialValues={{ amount: '' }}
       validationSchema={object({ amount: createTextSchema(validateAmountText) })}
       onSave={saveContribution}

@@ -19,7 +19,6 @@ export const emergencyFund = {
     ofTarget: 'of {{target}} target',
   },
   plan: {
-    stillToSave: 'Still to save',
     plannedMonthly: 'Each month',
     monthsToTarget: 'Months to target',
     monthCount: '{{count, number}}',

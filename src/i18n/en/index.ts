@@ -21,6 +21,7 @@ import { recovery } from './recovery';
 import { recurring } from './recurring';
 import { reminders } from './reminders';
 import { reports } from './reports';
+import { savings } from './savings';
 import { settings } from './settings';
 import { subscriptions } from './subscriptions';
 import { transactionForm } from './transactionForm';
@@ -51,6 +52,7 @@ export const en = {
   recurring,
   reminders,
   reports,
+  savings,
   settings,
   subscriptions,
   transactionForm,

@@ -47,7 +47,7 @@ export const netWorth = {
     personal: 'Friends and family',
     other: 'Other',
   },
-  kindShare: '{{kind}} {{percent}}%',
+  kindShare: '{{kind}} {{share}}',
   updated: '{{kind}} · {{date}}',
   fromLoans: 'From Loans',
   history: {

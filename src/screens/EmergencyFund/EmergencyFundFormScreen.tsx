@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { Chip } from '../../components/Chip';
 import { useFormField } from '../../components/forms/FieldFrame';
 import { FormLoader } from '../../components/forms/FormLoader';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { SuggestionChip } from '../../components/forms/SuggestionChip';
 import { AmountField, TextField } from '../../components/forms/TextField';
+import { useConfirmDelete } from '../../components/hooks/useConfirmDelete';
 import { useAmountText, useMoney } from '../../components/hooks/useMoney';
-import { useConfirm } from '../../components/overlays/ConfirmProvider';
 import { useTranslate } from '../../i18n/useTranslate';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { EmergencyFundFormData } from '../../services/emergencyFundService';
@@ -35,14 +35,11 @@ function EssentialMonthlyField({ average }: { average: number }) {
         hint={t('emergencyFund.form.essentialHint')}
       />
       {average > 0 && (
-        <View style={tw`flex-row`}>
-          <Chip
-            icon="sparkles-outline"
-            label={t('emergencyFund.form.useAverage', { amount: money.format(average) })}
-            isSelected={value === averageText}
-            onPress={() => setValue(averageText)}
-          />
-        </View>
+        <SuggestionChip
+          label={t('emergencyFund.form.useAverage', { amount: money.format(average) })}
+          isSelected={value === averageText}
+          onPress={() => setValue(averageText)}
+        />
       )}
     </View>
   );
@@ -50,7 +47,7 @@ function EssentialMonthlyField({ average }: { average: number }) {
 
 function FundForm({ fund, averages }: EmergencyFundFormData) {
   const t = useTranslate();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const { decimalCount, formatAmountText } = useAmountText();
   const [saveFund] = useSaveEmergencyFundMutation();
   const [deleteFund] = useDeleteEmergencyFundMutation();
@@ -60,17 +57,13 @@ function FundForm({ fund, averages }: EmergencyFundFormData) {
     return { text: t('emergencyFund.form.saved') };
   }
 
-  async function confirmAndDelete() {
-    const isConfirmed = await confirm({
+  const confirmAndDelete = () =>
+    confirmDelete({
       title: t('emergencyFund.delete.confirmTitle'),
       message: t('emergencyFund.delete.confirmMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      deleteRecord: () => deleteFund().unwrap(),
+      successMessage: { text: t('emergencyFund.delete.done') },
     });
-    if (!isConfirmed) return false;
-    await deleteFund().unwrap();
-    return { text: t('emergencyFund.delete.done') };
-  }
 
   return (
     <FormScreen

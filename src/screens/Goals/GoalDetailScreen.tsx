@@ -13,7 +13,7 @@ import type { GoalDetail } from '../../services/goalService';
 import { useGetGoalDetailQuery } from '../../store/goalApi';
 import { useToday } from '../../store/hooks';
 import { AchievedGoalCard } from './components/AchievedGoalCard';
-import { GoalMenu } from './components/GoalMenu';
+import { GoalMenuButton } from './components/GoalMenuButton';
 import { GoalProgressCard } from './components/GoalProgressCard';
 import { useGoalAccount } from './hooks/useGoalAccount';
 
@@ -27,7 +27,7 @@ function LoadedGoalScreen({ goal, contributions }: GoalDetail) {
     <ScrollScreen
       title={goal.name}
       navigationButton="back"
-      actions={<GoalMenu goal={goal} onEdit={openForm} />}
+      actions={<GoalMenuButton goal={goal} onEdit={openForm} />}
       footer={<ContributionButtons account={account} />}
     >
       {isGoalOverdue(goal, today) && (

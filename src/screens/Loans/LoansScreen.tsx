@@ -11,6 +11,7 @@ import { RECORD_COLORS } from '../../domain/category';
 import { useTranslate } from '../../i18n/useTranslate';
 import type { LoanPortfolio } from '../../services/loanService';
 import { useGetLoanPortfolioQuery } from '../../store/loanApi';
+import { ReminderBanner } from '../Reminders';
 import { ClosedLoanRow, OpenLoanCard } from './components/LoanListItems';
 import { PortfolioCard } from './components/PortfolioCard';
 
@@ -26,7 +27,12 @@ function LoanList({ portfolio }: { portfolio: LoanPortfolio }) {
   return (
     <>
       <PortfolioCard portfolio={portfolio} />
-      {openLoans.length > 0 && <SectionLabel title={t('loans.open')} />}
+      {openLoans.length > 0 && (
+        <>
+          <ReminderBanner hasDues />
+          <SectionLabel title={t('loans.open')} />
+        </>
+      )}
       {openLoans.map((summary) => (
         <OpenLoanCard key={summary.loan.id} summary={summary} />
       ))}

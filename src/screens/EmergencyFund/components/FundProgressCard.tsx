@@ -53,7 +53,7 @@ export function FundProgressCard(props: { fund: EmergencyFund; progress: Emergen
         <ProgressRing
           ratio={saved / target}
           color={color}
-          label={t('goals.progressLabel', { percent })}
+          label={t('savings.progressLabel', { percent })}
         >
           <Text variant="title">{t('common.percent', { percent })}</Text>
           <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1.3}>
@@ -73,7 +73,7 @@ export function FundProgressCard(props: { fund: EmergencyFund; progress: Emergen
       </View>
       <Divider />
       <StatRow>
-        <Stat label={t('emergencyFund.plan.stillToSave')}>
+        <Stat label={t('savings.stillToSave')}>
           <Amount amount={remaining} />
         </Stat>
         <Stat label={t('emergencyFund.plan.plannedMonthly')}>

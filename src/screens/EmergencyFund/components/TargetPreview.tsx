@@ -35,7 +35,7 @@ export function TargetPreview() {
       <ProgressBar ratio={saved / target} color={STATUS_APPEARANCE[status].color} />
       <StatRow>
         <Stat label={t(`emergencyFund.status.${status}`)}>
-          {t('goals.progressLabel', { percent })}
+          {t('savings.progressLabel', { percent })}
         </Stat>
         <MonthsToTargetStat monthsToTarget={monthsToTarget} />
       </StatRow>

@@ -46,7 +46,7 @@ export function GoalCard({ goal }: { goal: Goal }) {
           isCompact
           icon="add"
           label={t('goals.addMoney')}
-          accessibilityLabel={t('goals.contributions.add.title', { name: goal.name })}
+          accessibilityLabel={t('savings.add.title', { name: goal.name })}
           onPress={() => setIsSheetVisible(true)}
         />
       </View>

@@ -26,7 +26,7 @@ export function GoalProgressCard({ goal, account }: { goal: Goal; account: Savin
           size={148}
           ratio={saved / target}
           color={goal.color}
-          label={t('goals.progressLabel', { percent })}
+          label={t('savings.progressLabel', { percent })}
         >
           <IconTile name={goal.icon as IconName} color={goal.color} />
           <Text variant="heading" maxFontSizeMultiplier={1.2} style={tw`mt-0.5`}>
@@ -40,7 +40,7 @@ export function GoalProgressCard({ goal, account }: { goal: Goal; account: Savin
       </View>
       <Divider />
       <StatRow>
-        <Stat label={t('goals.detail.stillToSave')}>
+        <Stat label={t('savings.stillToSave')}>
           <Amount amount={remaining} />
         </Stat>
         {account.monthlyAmount !== null && (

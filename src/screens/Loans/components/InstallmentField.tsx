@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '../../../components/Chip';
+import { SuggestionChip } from '../../../components/forms/SuggestionChip';
 import { AmountField } from '../../../components/forms/TextField';
 import { useLedger } from '../../../components/hooks/useLedger';
 import { useAmountText } from '../../../components/hooks/useMoney';
@@ -47,15 +47,12 @@ export function InstallmentField() {
         onChangeText={() => setIsOverridden(true)}
       />
       {isInstallmentOverridden && !isSuggestionShown && suggestedAmount !== null && (
-        <View style={tw`flex-row`}>
-          <Chip
-            icon="sparkles-outline"
-            label={t('loans.form.useSuggestion', {
-              amount: moneyFormatter.format(suggestedAmount),
-            })}
-            onPress={() => setIsOverridden(false)}
-          />
-        </View>
+        <SuggestionChip
+          label={t('loans.form.useSuggestion', {
+            amount: moneyFormatter.format(suggestedAmount),
+          })}
+          onPress={() => setIsOverridden(false)}
+        />
       )}
     </View>
   );

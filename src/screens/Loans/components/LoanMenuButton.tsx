@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
-import { IconButton } from '../../../components/Button';
+import { useConfirmDelete } from '../../../components/hooks/useConfirmDelete';
 import { useWriteAction } from '../../../components/hooks/useWriteAction';
 import { useConfirm } from '../../../components/overlays/ConfirmProvider';
-import { MenuSheet, type MenuItem } from '../../../components/overlays/MenuSheet';
+import { MenuButton } from '../../../components/overlays/MenuButton';
+import type { MenuItem } from '../../../components/overlays/MenuSheet';
 import { useTranslate } from '../../../i18n/useTranslate';
 import type { LoanDetail } from '../../../services/loanService';
 import { useDeleteLoanMutation, useUndoLoanPaymentMutation } from '../../../store/loanApi';
@@ -13,10 +13,10 @@ export function LoanMenuButton({ detail: { loan, paidCount, payments } }: { deta
   const t = useTranslate();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const runWrite = useWriteAction();
   const [deleteLoan] = useDeleteLoanMutation();
   const [undoLoanPayment] = useUndoLoanPaymentMutation();
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
   const loanId = loan.id;
   const expensePayments = payments.filter((payment) => payment.transactionId !== null);
 
@@ -24,12 +24,9 @@ export function LoanMenuButton({ detail: { loan, paidCount, payments } }: { deta
     const hasExpense = expensePayments.some((payment) => payment.installmentNumber === paidCount);
     const isConfirmed = await confirm({
       title: t('loans.payment.undoTitle'),
-      message: t(
-        hasExpense ? 'loans.payment.undoMessageWithExpense' : 'loans.payment.undoMessage',
-        {
-          number: paidCount,
-        },
-      ),
+      message: t(`loans.payment.${hasExpense ? 'undoMessageWithExpense' : 'undoMessage'}`, {
+        number: paidCount,
+      }),
       confirmLabel: t('loans.payment.undoConfirm'),
       icon: 'arrow-undo-outline',
     });
@@ -38,18 +35,14 @@ export function LoanMenuButton({ detail: { loan, paidCount, payments } }: { deta
     return { text: t('loans.payment.undone') };
   }
 
-  async function deleteAndLeave() {
-    const isConfirmed = await confirm({
+  const confirmAndDelete = () =>
+    confirmDelete({
       title: t('loans.delete.title', { name: loan.name }),
       message: t('loans.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      deleteRecord: () => deleteLoan(loanId).unwrap(),
+      onDeleted: navigation.goBack,
+      successMessage: { text: t('loans.delete.done') },
     });
-    if (!isConfirmed) return;
-    await deleteLoan(loanId).unwrap();
-    navigation.goBack();
-    return { text: t('loans.delete.done') };
-  }
 
   const items: (MenuItem | false)[] = [
     {
@@ -71,23 +64,9 @@ export function LoanMenuButton({ detail: { loan, paidCount, payments } }: { deta
       label: t('loans.delete.label'),
       icon: 'trash-outline',
       isDestructive: true,
-      onPress: () => runWrite(deleteAndLeave),
+      onPress: () => runWrite(confirmAndDelete),
     },
   ];
 
-  return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common.moreOptions')}
-        onPress={() => setIsMenuVisible(true)}
-      />
-      <MenuSheet
-        isVisible={isMenuVisible}
-        title={loan.name}
-        items={items.filter((item) => item !== false)}
-        onClose={() => setIsMenuVisible(false)}
-      />
-    </>
-  );
+  return <MenuButton title={loan.name} items={items} />;
 }

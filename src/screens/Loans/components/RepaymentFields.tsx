@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { Chip } from '../../../components/Chip';
 import { DateField } from '../../../components/forms/DateField';
 import { useFormField } from '../../../components/forms/FieldFrame';
+import { SuggestionChip } from '../../../components/forms/SuggestionChip';
 import { TextField } from '../../../components/forms/TextField';
 import { useDates } from '../../../components/hooks/useDates';
 import type { LocalDate } from '../../../domain/dates';
@@ -44,13 +44,10 @@ export function PaidCountField() {
         inputMode="numeric"
       />
       {parseCount(value) < dueCount && (
-        <View style={tw`flex-row`}>
-          <Chip
-            icon="sparkles-outline"
-            label={t('loans.form.useDueCount', { count: dueCount })}
-            onPress={() => setValue(String(dueCount))}
-          />
-        </View>
+        <SuggestionChip
+          label={t('loans.form.useDueCount', { count: dueCount })}
+          onPress={() => setValue(String(dueCount))}
+        />
       )}
     </View>
   );

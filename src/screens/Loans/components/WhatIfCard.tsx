@@ -6,7 +6,8 @@ import { IconTile } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { RECORD_COLORS } from '../../../domain/category';
-import { simulateExtraPayment, suggestExtraAmounts, type LoanSummary } from '../../../domain/loan';
+import { simulateExtraPayment, suggestExtraAmounts } from '../../../domain/extraPayment';
+import type { LoanSummary } from '../../../domain/loan';
 import { useTranslate } from '../../../i18n/useTranslate';
 import { WhatIfCalculator } from './WhatIfCalculator';
 

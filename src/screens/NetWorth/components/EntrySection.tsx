@@ -3,12 +3,13 @@ import { View } from 'react-native';
 import { Amount } from '../../../components/Amount';
 import { ListCard } from '../../../components/Card';
 import { useDates } from '../../../components/hooks/useDates';
+import { useShareText } from '../../../components/hooks/useShareText';
 import { IconTile } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Text } from '../../../components/Text';
 import { toLocalDate } from '../../../domain/dates';
-import { calculatePercent, sumAmounts } from '../../../domain/money';
+import { sumAmounts } from '../../../domain/money';
 import {
   groupEntriesByKind,
   type NetWorthEntry,
@@ -29,24 +30,31 @@ function KindShares({ groups }: { groups: NetWorthKindGroup[] }) {
   const t = useTranslate();
   const { tw } = useAppTheme();
   const total = sumAmounts(groups, (group) => group.totalAmount);
+  const formatShare = useShareText(total);
   const shares = groups.map(({ kind, totalAmount }) => ({
     kind,
-    percent: calculatePercent(totalAmount, total) ?? 0,
+    totalAmount,
     colorStyle: { backgroundColor: KIND_APPEARANCES[kind].color },
   }));
   return (
     <View accessible style={tw`p-4 gap-3`}>
       <View style={tw`flex-row gap-0.5 h-3 rounded-full overflow-hidden`}>
-        {shares.map(({ kind, percent, colorStyle }) => (
-          <View key={kind} style={[tw`min-w-1`, colorStyle, { flexGrow: percent }]} />
+        {shares.map(({ kind, totalAmount, colorStyle }) => (
+          <View
+            key={kind}
+            style={[tw`min-w-1`, colorStyle, { flexGrow: (100 * totalAmount) / total }]}
+          />
         ))}
       </View>
       <View style={tw`flex-row flex-wrap gap-x-4 gap-y-1.5`}>
-        {shares.map(({ kind, percent, colorStyle }) => (
+        {shares.map(({ kind, totalAmount, colorStyle }) => (
           <View key={kind} style={tw`flex-row items-center gap-1.5`}>
             <View style={[tw`w-2 h-2 rounded-full`, colorStyle]} />
             <Text variant="caption" color="textMuted">
-              {t('netWorth.kindShare', { kind: t(`netWorth.kinds.${kind}`), percent })}
+              {t('netWorth.kindShare', {
+                kind: t(`netWorth.kinds.${kind}`),
+                share: formatShare(totalAmount),
+              })}
             </Text>
           </View>
         ))}

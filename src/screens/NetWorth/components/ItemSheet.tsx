@@ -5,9 +5,9 @@ import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { AmountField, TextField } from '../../../components/forms/TextField';
+import { useConfirmDelete } from '../../../components/hooks/useConfirmDelete';
 import { useAmountText } from '../../../components/hooks/useMoney';
 import { useWriteAction } from '../../../components/hooks/useWriteAction';
-import { useConfirm } from '../../../components/overlays/ConfirmProvider';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { createAmountSchema, createTextSchema } from '../../../domain/fieldSchemas';
 import {
@@ -80,22 +80,18 @@ function ItemFields({ isNew }: { isNew: boolean }) {
 
 function DeleteItemButton({ entry, onDeleted }: { entry: NetWorthEntry; onDeleted: () => void }) {
   const t = useTranslate();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const runWrite = useWriteAction();
   const [deleteNetWorthItem] = useDeleteNetWorthItemMutation();
 
-  async function deleteItem() {
-    const isConfirmed = await confirm({
+  const confirmAndDelete = () =>
+    confirmDelete({
       title: t('netWorth.form.deleteTitle', { name: entry.name }),
       message: t('netWorth.form.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      deleteRecord: () => deleteNetWorthItem(entry.id).unwrap(),
+      onDeleted,
+      successMessage: { text: t(`netWorth.${entry.type}.deleted`) },
     });
-    if (!isConfirmed) return;
-    await deleteNetWorthItem(entry.id).unwrap();
-    onDeleted();
-    return { text: t(`netWorth.${entry.type}.deleted`) };
-  }
 
   return (
     <Button
@@ -103,7 +99,7 @@ function DeleteItemButton({ entry, onDeleted }: { entry: NetWorthEntry; onDelete
       isCompact
       icon="trash-outline"
       label={t(`netWorth.${entry.type}.delete`)}
-      onPress={() => runWrite(deleteItem)}
+      onPress={() => runWrite(confirmAndDelete)}
     />
   );
 }
