@@ -28,6 +28,10 @@ test('loan list, detail and sheets', async ({ app }) => {
   await app.page.getByText('29 instalments left').waitFor();
   await app.pressButton('More options');
   await app.captureScreenshots('loan-detail-menu');
+  await app.pressButton('See its expenses');
+  await app.captureScreenshots('loan-expenses');
+  await app.pressButton('Back');
+  await app.pressButton('More options');
   await app.pressButton('Undo last payment');
   await app.captureScreenshots('loan-detail-undo-payment');
   await app.pressButton('Cancel');

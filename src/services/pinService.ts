@@ -56,13 +56,14 @@ export async function savePin(context: PinContext, pin: string): Promise<void> {
   const salt = Array.from(saltBytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
   const hash = await context.crypto.computeSha256(salt + pin);
   const credential: PinCredential = { salt, hash, pinLength: pin.length };
-  await context.secureStorage.setItem('pinCredential', JSON.stringify(credential));
+  // The credential is written last, so that a rejection always means that the PIN is unchanged.
   await resetPinAttempts(context);
+  await context.secureStorage.setItem('pinCredential', JSON.stringify(credential));
 }
 
 export async function removePin(context: PinContext): Promise<void> {
-  await context.secureStorage.removeItem('pinCredential');
   await resetPinAttempts(context);
+  await context.secureStorage.removeItem('pinCredential');
 }
 
 /** No PIN is correct during a lockout. */
@@ -71,7 +72,7 @@ export async function verifyPin(context: PinContext, pin: string): Promise<boole
   const nowMs = context.clock.getNow().getTime();
   if (getRemainingLockoutMs(attempts, nowMs) > 0) return false;
 
-  // The attempt is counted first, so that neither a failing write nor a kill gives a free guess.
+  // The attempt is counted first, so that a failed write or a process kill leaves none uncounted.
   await writeAttempts(context, addPinFailure(attempts, nowMs));
   const credential = await readCredential(context);
   const isCorrect =

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { loadPinState, savePin, verifyPin } from '../../src/services/pinService';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
@@ -46,6 +47,17 @@ describe('at launch', () => {
     await enterWrongPins(1);
 
     expect(screen.getByRole('alert')).toHaveTextContent('Wrong PIN. 4 tries left.');
+  });
+
+  test('a wrong PIN is announced to screen readers', async () => {
+    await renderLockedApp();
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await enterWrongPins(1);
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+      ['Wrong PIN. 4 tries left.'],
+    ]);
   });
 
   test('the countdown continues after a restart', async () => {

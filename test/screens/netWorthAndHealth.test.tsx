@@ -5,6 +5,7 @@ import { saveNetWorthItem } from '../../src/services/netWorthService';
 import { saveTestLoan } from '../helpers/loanFixtures';
 import { fillField, openDrawerItem, pressButton, renderApp } from '../helpers/renderApp';
 import { saveTransactions } from '../helpers/testContext';
+import { typeAmount } from '../helpers/transactionForm';
 
 const saveAsset = (context) =>
   saveNetWorthItem(context, {
@@ -48,6 +49,15 @@ describe('Net Worth', () => {
     expect(screen.getByText('See the whole picture')).toBeOnTheScreen();
   });
 
+  test('a kind below half a percent is not listed as 0%', async () => {
+    await openScreen('Net Worth', async (context) => {
+      await saveAsset(context);
+      const input = { type: 'asset', kind: 'cash', name: 'Coins', valueAmount: 100 };
+      await saveNetWorthItem(context, { input });
+    });
+    expect(screen.getByText('Cash <1%')).toBeOnTheScreen();
+  });
+
   test('a loan row opens the loan', async () => {
     await openScreen('Net Worth', saveTestLoan);
     await pressButton(/Car loan/);
@@ -83,5 +93,14 @@ describe('Health', () => {
     await openScreen('Health', saveMonth);
     await pressButton('Previous month');
     expect(screen.getAllByText('Not enough data')).toHaveLength(6);
+  });
+
+  test('"Add income" saves the income in the month on display', async () => {
+    await openScreen('Health');
+    await pressButton('Previous month');
+    await pressButton('Add income');
+    await typeAmount('500');
+    await pressButton(/^Save/);
+    expect(screen.getByText('April check-up')).toBeOnTheScreen();
   });
 });

@@ -167,6 +167,19 @@ describe('goals', () => {
     expect(screen.getByRole('progressbar', { name: '0% saved' })).toBeOnTheScreen();
   });
 
+  test('the dialog that removes a withdrawal says that savings go up', async () => {
+    await openGoalDetail();
+    await pressButton('Withdraw');
+    await fillField('Amount', '50');
+    await pressButton('Save withdrawal');
+
+    await pressButton(/^Withdrawal/);
+
+    expect(
+      screen.getByText('Your savings will go up by the €50.00 you withdrew on 18 May.'),
+    ).toBeOnTheScreen();
+  });
+
   test('an edit shows on the detail screen', async () => {
     await openGoalDetail();
 

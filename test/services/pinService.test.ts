@@ -1,4 +1,4 @@
-import { savePin, verifyPin } from '../../src/services/pinService';
+import { loadPinState, savePin, verifyPin } from '../../src/services/pinService';
 import { createTestContext } from '../helpers/testContext';
 
 async function createContextWithFailures(failureCount) {
@@ -20,6 +20,15 @@ test('savePin salts the hash', async () => {
   );
 
   expect(hashes[0]).not.toBe(hashes[1]);
+});
+
+test('savePin keeps the stored PIN when secure storage rejects', async () => {
+  const context = await createContextWithFailures(0);
+  context.secureStorage.removeItem = () => Promise.reject(new Error('keystore'));
+
+  await expect(savePin(context, '1234')).rejects.toThrow('keystore');
+
+  expect((await loadPinState(context)).pinLength).toBe(6);
 });
 
 test('verifyPin accepts the correct PIN on the fifth attempt', async () => {

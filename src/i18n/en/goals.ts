@@ -42,7 +42,7 @@ export const goals = {
     done: 'Goal deleted',
   },
   form: {
-    namePlaceholder: 'Holiday, new bike, house deposit',
+    namePlaceholder: 'Such as House deposit',
     target: 'Target',
     saved: 'Saved so far',
     deadline: 'Deadline',

@@ -114,7 +114,7 @@ export const loans = {
   },
   delete: {
     label: 'Delete loan',
-    title: 'Delete {{name}}?',
+    title: 'Delete “{{name}}”?',
     message: 'Its schedule and reminders go with it. Expenses from its payments are kept.',
     done: 'Loan deleted',
   },

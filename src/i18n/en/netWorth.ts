@@ -64,7 +64,7 @@ export const netWorth = {
     kind: 'Kind',
     kindRequired: 'Choose a kind.',
     loanHint: 'Open loans from the Loans screen are listed for you.',
-    deleteTitle: 'Delete {{name}}?',
+    deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'This month’s net worth will update. Earlier months stay as they were.',
   },
 };

@@ -3,12 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useFocusedQueryOptions } from '../../components/hooks/useIsScreenFocused';
-import { IconIllustration } from '../../components/Illustration';
+import { RowsIllustration, type IllustrationItem } from '../../components/Illustration';
 import { QueryContent } from '../../components/QueryContent';
 import { ContributionButtons } from '../../components/savings/ContributionButtons';
 import { ContributionHistory } from '../../components/savings/ContributionHistory';
 import type { SavingsAccount } from '../../components/savings/savingsAccount';
 import { ScrollScreen } from '../../components/Screen';
+import { RECORD_COLORS } from '../../domain/category';
 import { calculateEmergencyFundProgress } from '../../domain/emergencyFund';
 import { useTranslate } from '../../i18n/useTranslate';
 import type { EmergencyFundDetail } from '../../services/emergencyFundService';
@@ -17,10 +18,15 @@ import {
   useDeleteFundContributionMutation,
   useGetEmergencyFundDetailQuery,
 } from '../../store/emergencyFundApi';
-import { useAppTheme } from '../../theme/appTheme';
 import { CoverageCard } from './components/CoverageCard';
 import { FundProgressCard } from './components/FundProgressCard';
 import { STATUS_APPEARANCE } from './components/statusAppearance';
+
+const ILLUSTRATION_ITEMS: IllustrationItem[] = [
+  { icon: 'shield-checkmark-outline', color: RECORD_COLORS.emerald },
+  { icon: 'umbrella-outline', color: RECORD_COLORS.blue },
+  { icon: 'medkit-outline', color: RECORD_COLORS.rose },
+];
 
 function FundScreen({ fund, contributions, onEdit }: EmergencyFundDetail & { onEdit: () => void }) {
   const t = useTranslate();
@@ -57,7 +63,6 @@ function FundScreen({ fund, contributions, onEdit }: EmergencyFundDetail & { onE
 
 export function EmergencyFundScreen() {
   const t = useTranslate();
-  const { colors } = useAppTheme();
   const navigation = useNavigation();
   const query = useGetEmergencyFundDetailQuery(undefined, useFocusedQueryOptions());
   const openForm = () => navigation.navigate('EmergencyFundForm');
@@ -67,9 +72,7 @@ export function EmergencyFundScreen() {
       <QueryContent query={query}>
         {() => (
           <EmptyState
-            illustration={
-              <IconIllustration icon="shield-checkmark-outline" color={colors.accent} />
-            }
+            illustration={<RowsIllustration items={ILLUSTRATION_ITEMS} />}
             title={t('emergencyFund.empty.title')}
             message={t('emergencyFund.empty.message')}
             action={{ label: t('emergencyFund.empty.action'), onPress: openForm }}

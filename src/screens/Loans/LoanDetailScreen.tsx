@@ -1,8 +1,9 @@
 import { ScrollScreen } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
 import { BalanceChart } from './components/BalanceChart';
+import { InterestCards } from './components/InterestCards';
 import { LoanMenuButton } from './components/LoanMenuButton';
-import { InterestCards, LoanProgressCard } from './components/LoanProgressCard';
+import { LoanProgressCard } from './components/LoanProgressCard';
 import { LoanQueryScreen } from './components/LoanQueryScreen';
 import { RecordPaymentButton } from './components/RecordPaymentButton';
 import { SchedulePreview } from './components/SchedulePreview';

@@ -1,11 +1,10 @@
-import { View } from 'react-native';
-
 import { Amount } from '../../../components/Amount';
 import { Badge } from '../../../components/Badge';
 import { Card, Divider } from '../../../components/Card';
 import { useDates } from '../../../components/hooks/useDates';
 import { useMoney } from '../../../components/hooks/useMoney';
 import { ProgressRing } from '../../../components/ProgressRing';
+import { RingPercent, RingSummary } from '../../../components/RingSummary';
 import { Stat, StatRow } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
 import {
@@ -15,7 +14,6 @@ import {
 } from '../../../domain/emergencyFund';
 import { useTranslate } from '../../../i18n/useTranslate';
 import { useToday } from '../../../store/hooks';
-import { useAppTheme } from '../../../theme/appTheme';
 import { STATUS_APPEARANCE } from './statusAppearance';
 
 export function MonthsToTargetStat({ monthsToTarget }: { monthsToTarget: number | null }) {
@@ -42,35 +40,27 @@ function useOutlookText({ status, monthsToTarget }: EmergencyFundProgress): stri
 
 export function FundProgressCard(props: { fund: EmergencyFund; progress: EmergencyFundProgress }) {
   const t = useTranslate();
-  const { tw } = useAppTheme();
   const money = useMoney();
   const outlookText = useOutlookText(props.progress);
   const { saved, target, remaining, percent, status, monthsToTarget } = props.progress;
   const { tone, icon, color } = STATUS_APPEARANCE[status];
   return (
     <Card>
-      <View style={tw`flex-row items-center gap-4`}>
-        <ProgressRing
-          ratio={saved / target}
-          color={color}
-          label={t('savings.progressLabel', { percent })}
-        >
-          <Text variant="title">{t('common.percent', { percent })}</Text>
-          <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1.3}>
-            {t('emergencyFund.progress.funded')}
-          </Text>
-        </ProgressRing>
-        <View style={tw`flex-1 items-start`}>
-          <Text variant="caption" color="textMuted">
-            {t('emergencyFund.progress.saved')}
-          </Text>
-          <Amount amount={saved} variant="heading" maxWidthRatio={0.42} />
-          <Text variant="caption" color="textMuted" style={tw`mb-1.5`}>
-            {t('emergencyFund.progress.ofTarget', { target: money.format(target) })}
-          </Text>
-          <Badge label={t(`emergencyFund.status.${status}`)} tone={tone} icon={icon} />
-        </View>
-      </View>
+      <RingSummary
+        ring={
+          <ProgressRing
+            ratio={saved / target}
+            color={color}
+            label={t('savings.progressLabel', { percent })}
+          >
+            <RingPercent percent={percent} caption={t('emergencyFund.progress.funded')} />
+          </ProgressRing>
+        }
+        label={t('emergencyFund.progress.saved')}
+        amount={saved}
+        caption={t('emergencyFund.progress.ofTarget', { target: money.format(target) })}
+        badge={<Badge label={t(`emergencyFund.status.${status}`)} tone={tone} icon={icon} />}
+      />
       <Divider />
       <StatRow>
         <Stat label={t('savings.stillToSave')}>

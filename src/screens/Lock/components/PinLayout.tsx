@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Logo } from '../../../components/Logo';
 import { Text } from '../../../components/Text';
@@ -20,6 +20,16 @@ interface PinLayoutProps {
 export function PinLayout({ title, message, errorMessage, dots, pad, footer }: PinLayoutProps) {
   const { tw } = useAppTheme();
   const hasLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
+
+  // A phone does not read out role="alert". One announcement per error keeps the countdown quiet.
+  const hasError = errorMessage !== null;
+  const announceError = useEffectEvent(() =>
+    AccessibilityInfo.announceForAccessibility(errorMessage ?? ''),
+  );
+  useEffect(() => {
+    if (hasError) announceError();
+  }, [hasError]);
+
   return (
     <ScrollView
       showsVerticalScrollIndicator={false}
@@ -35,8 +45,8 @@ export function PinLayout({ title, message, errorMessage, dots, pad, footer }: P
           {title}
         </Text>
         <Text
-          role={errorMessage === null ? undefined : 'alert'}
-          color={errorMessage === null ? 'textMuted' : 'danger'}
+          role={hasError ? 'alert' : undefined}
+          color={hasError ? 'danger' : 'textMuted'}
           style={tw`min-h-10.5 text-center`}
         >
           {errorMessage ?? message}

@@ -1,19 +1,17 @@
 import { useState } from 'react';
 
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { playErrorHaptic } from '../../../components/haptics';
-import { IconIllustration } from '../../../components/Illustration';
 import { MAX_PIN_FAILURE_COUNT } from '../../../domain/appLock';
 import { useTranslate } from '../../../i18n/useTranslate';
 import { verifyPin } from '../../../services/pinService';
 import { useServiceContext } from '../../../store/hooks';
-import { useAppTheme } from '../../../theme/appTheme';
 import { useBiometricUnlock } from '../hooks/useBiometricUnlock';
 import { usePinState } from '../hooks/usePinState';
 import { PinDots } from './PinDots';
 import { PinLayout } from './PinLayout';
 import { PinPad } from './PinPad';
+import { PinUnavailable } from './PinUnavailable';
 
 interface PinVerificationProps {
   title: string;
@@ -21,28 +19,6 @@ interface PinVerificationProps {
   isBiometricsAllowed: boolean;
   onVerified: () => void;
   onForgotPin: () => void;
-}
-
-/** Shown in place of the pad when secure storage holds no PIN or cannot be read. */
-function PinUnavailable({
-  onForgotPin,
-  onRetry,
-}: {
-  onForgotPin: () => void;
-  onRetry?: () => void;
-}) {
-  const t = useTranslate();
-  const { colors } = useAppTheme();
-  const resetAction = { label: t('lock.resetPin'), onPress: onForgotPin };
-  return (
-    <EmptyState
-      illustration={<IconIllustration icon="lock-closed-outline" color={colors.accent} />}
-      title={t('lock.unlockMessage')}
-      message={t(onRetry ? 'lock.storageError' : 'lock.missingPin')}
-      action={onRetry ? { label: t('common.retry'), onPress: onRetry } : resetAction}
-      secondaryAction={onRetry && resetAction}
-    />
-  );
 }
 
 /** Asks for the stored PIN, with the failure count and the lockout countdown. */

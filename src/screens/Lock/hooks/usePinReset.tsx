@@ -22,8 +22,8 @@ export function usePinReset({ onAuthenticated, onErased }: PinResetCallbacks): (
   async function resetPin() {
     const { hasDeviceLock } = await biometricAuthenticator.getCapability();
     if (!hasDeviceLock) {
-      if (await deleteAllData(<Banner tone="warning" message={t('lock.noDeviceLock')} />))
-        onErased();
+      const explanation = <Banner tone="warning" message={t('lock.noDeviceLock')} />;
+      if (await deleteAllData(explanation)) onErased();
       return;
     }
     const prompt = { message: t('lock.resetPrompt') };
