@@ -5,7 +5,7 @@ import { saveNetWorthItem } from '../../src/services/netWorthService';
 import { saveTestLoan } from '../helpers/loanFixtures';
 import { fillField, openDrawerItem, pressButton, renderApp } from '../helpers/renderApp';
 import { saveTransactions } from '../helpers/testContext';
-import { typeAmount } from '../helpers/transactionForm';
+import { enterTransaction } from '../helpers/transactionForm';
 
 const saveAsset = (context) =>
   saveNetWorthItem(context, {
@@ -99,8 +99,7 @@ describe('Health', () => {
     await openScreen('Health');
     await pressButton('Previous month');
     await pressButton('Add income');
-    await typeAmount('500');
-    await pressButton(/^Save/);
+    await enterTransaction({ amount: '500', category: 'Salary' });
     expect(screen.getByText('April check-up')).toBeOnTheScreen();
   });
 });
