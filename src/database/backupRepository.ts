@@ -9,10 +9,11 @@ import {
 import type { EntryPeriod } from '../domain/backup/backupReminder';
 import type { Timestamp } from '../domain/dates';
 import { normalizeText } from '../domain/text';
+import { deleteAllRows, runWithoutSchemaObjects } from './bulkWrites';
 import type { SqlExecutor } from './database';
 import { insertRows } from './insertRows';
 import { listReferencedReceiptNames } from './receiptRepository';
-import { deleteAllRows, RECORD_TABLE_NAMES } from './tableNames';
+import { RECORD_TABLE_NAMES } from './tableNames';
 
 /** The column from which each table's `normalized_*` column is derived. Backups omit the latter. */
 export const NORMALIZED_SOURCE_COLUMNS: Partial<Record<BackupTableName, string>> = {
@@ -60,16 +61,12 @@ async function insertTable(executor: SqlExecutor, tableName: BackupTableName, ta
 export async function replaceTables(executor: SqlExecutor, tables: BackupTables): Promise<void> {
   // Building an index once is faster than updating it for every deleted and inserted row.
   // Unique indexes stay, because they validate the rows.
-  const indexes = await executor.selectAll<{ name: string; sql: string }>(
-    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql LIKE 'CREATE INDEX%'",
-  );
-  for (const { name } of indexes) await executor.runScript(`DROP INDEX ${name}`);
-
-  await deleteAllRows(executor);
-  for (const tableName of RECORD_TABLE_NAMES) {
-    await insertTable(executor, tableName, tables[tableName]);
-  }
-  for (const { sql } of indexes) await executor.runScript(sql);
+  await runWithoutSchemaObjects(executor, "sql LIKE 'CREATE INDEX%'", async () => {
+    await deleteAllRows(executor);
+    for (const tableName of RECORD_TABLE_NAMES) {
+      await insertTable(executor, tableName, tables[tableName]);
+    }
+  });
 }
 
 export interface StoredSummary extends RecordSummary {

@@ -1,11 +1,16 @@
 import { getMonthRange, type DateRange, type LocalDate, type Month } from '../domain/dates';
 import { LIMITS } from '../domain/limits';
-import type { DailyTotals, GroupTotal, Totals, TransactionType } from '../domain/transaction';
+import { calculateNet, type DailyTotals, type GroupTotal, type Totals, type TransactionType } from '../domain/transaction';
 import type { SqlExecutor } from './database';
 
-export const ALL_DATES: DateRange = { startDate: LIMITS.minDate, endDate: LIMITS.maxDate };
+const ALL_DATES: DateRange = { startDate: LIMITS.minDate, endDate: LIMITS.maxDate };
+const SCOPE_TABLE_NAMES = { category: 'categories', payment_method: 'payment_methods' } as const;
 
-const PERIOD_SQL = 'FROM transactions WHERE type = ? AND date BETWEEN ? AND ?';
+// Naming both types lets SQLite use the primary key.
+const ANY_TYPE_SQL = "type IN ('expense', 'income')";
+const ALL_SCOPE_SQL = "scope = 'all' AND scope_id = ''";
+
+type TotalsScope = keyof typeof SCOPE_TABLE_NAMES;
 
 export async function getTypeTotal(
   executor: SqlExecutor,
@@ -13,7 +18,8 @@ export async function getTypeTotal(
   { startDate, endDate }: DateRange,
 ): Promise<number> {
   const row = await executor.selectOne<{ amount: number | null }>(
-    `SELECT sum(amount) AS amount ${PERIOD_SQL}`,
+    `SELECT sum(amount) AS amount FROM daily_totals
+     WHERE type = ? AND ${ALL_SCOPE_SQL} AND date BETWEEN ? AND ?`,
     [type, startDate, endDate],
   );
   return row?.amount ?? 0;
@@ -26,6 +32,15 @@ export async function getTotals(executor: SqlExecutor, range: DateRange): Promis
   };
 }
 
+/** All income less all expenses, future-dated transactions included. */
+export async function getBalance(executor: SqlExecutor): Promise<number> {
+  return calculateNet(await getTotals(executor, ALL_DATES));
+}
+
+export async function isTypeTotalSafe(executor: SqlExecutor, type: TransactionType): Promise<boolean> {
+  return Number.isSafeInteger(await getTypeTotal(executor, type, ALL_DATES));
+}
+
 /** The total of `type` in each of `months`, in the same order. */
 export async function listMonthlyAmounts(
   executor: SqlExecutor,
@@ -35,8 +50,8 @@ export async function listMonthlyAmounts(
   const ranges = months.map((month) => ({ month, ...getMonthRange(month) }));
   return executor.selectAll(
     `SELECT value ->> 'month' AS month,
-       (SELECT coalesce(sum(amount), 0) FROM transactions
-        WHERE transactions.type = ?
+       (SELECT coalesce(sum(amount), 0) FROM daily_totals
+        WHERE daily_totals.type = ? AND ${ALL_SCOPE_SQL}
           AND date BETWEEN value ->> 'startDate' AND value ->> 'endDate') AS amount
      FROM json_each(?) ORDER BY key`,
     [type, JSON.stringify(ranges)],
@@ -51,36 +66,50 @@ export function listDailyTotals(
   return executor.selectAll(
     `SELECT date, sum(iif(type = 'income', amount, 0)) AS income,
        sum(iif(type = 'expense', amount, 0)) AS expense
-     FROM transactions WHERE date BETWEEN ? AND ? GROUP BY date ORDER BY date`,
+     FROM daily_totals WHERE ${ANY_TYPE_SQL} AND ${ALL_SCOPE_SQL} AND date BETWEEN ? AND ?
+     GROUP BY date ORDER BY date`,
     [startDate, endDate],
   );
 }
 
 function listGroupTotals(
   executor: SqlExecutor,
-  columnName: 'category_id' | 'payment_method_id',
+  scope: TotalsScope,
   type: TransactionType,
   { startDate, endDate }: DateRange,
 ): Promise<GroupTotal[]> {
   return executor.selectAll(
-    `SELECT ${columnName} AS id, sum(amount) AS amount ${PERIOD_SQL}
-     GROUP BY ${columnName} ORDER BY 2 DESC, 1`,
-    [type, startDate, endDate],
+    `SELECT scope_id AS id, sum(amount) AS amount FROM daily_totals
+     WHERE type = ? AND scope = ? AND scope_id IN (SELECT id FROM ${SCOPE_TABLE_NAMES[scope]})
+       AND date BETWEEN ? AND ?
+     GROUP BY scope_id ORDER BY 2 DESC, 1`,
+    [type, scope, startDate, endDate],
   );
 }
 
 /** Largest first. */
 export function listCategoryTotals(executor: SqlExecutor, type: TransactionType, range: DateRange) {
-  return listGroupTotals(executor, 'category_id', type, range);
+  return listGroupTotals(executor, 'category', type, range);
 }
 
 /** Largest first. */
-export function listPaymentMethodTotals(
+export function listPaymentMethodTotals(executor: SqlExecutor, type: TransactionType, range: DateRange) {
+  return listGroupTotals(executor, 'payment_method', type, range);
+}
+
+/** Transaction counts by category or payment method id. An unused record has no entry. */
+export async function countTransactionsByScope(
   executor: SqlExecutor,
-  type: TransactionType,
-  range: DateRange,
-) {
-  return listGroupTotals(executor, 'payment_method_id', type, range);
+  scope: TotalsScope,
+): Promise<Record<string, number>> {
+  const rows = await executor.selectAll<{ id: string; rowCount: number }>(
+    `SELECT scope_id AS id, sum(transaction_count) AS rowCount FROM daily_totals
+     WHERE ${ANY_TYPE_SQL} AND scope = ? GROUP BY type, scope_id`,
+    [scope],
+  );
+  const counts: Record<string, number> = {};
+  for (const { id, rowCount } of rows) counts[id] = (counts[id] ?? 0) + rowCount;
+  return counts;
 }
 
 /** Null when there are no transactions. */
@@ -89,30 +118,4 @@ export async function findFirstTransactionDate(executor: SqlExecutor): Promise<L
     'SELECT min(date) AS date FROM transactions',
   );
   return row?.date ?? null;
-}
-
-/** All income less all expenses, future-dated transactions included. */
-export async function getBalance(executor: SqlExecutor): Promise<number> {
-  const row = await executor.selectOne<{ balance: number }>(
-    `SELECT (SELECT coalesce(sum(amount), 0) FROM transactions WHERE type = 'income')
-       - (SELECT coalesce(sum(amount), 0) FROM transactions WHERE type = 'expense') AS balance`,
-  );
-  return row?.balance ?? 0;
-}
-
-/** Whether the total of `type` is at most `Number.MAX_SAFE_INTEGER`. */
-export async function isTypeTotalSafe(
-  executor: SqlExecutor,
-  type: TransactionType,
-): Promise<boolean> {
-  // The largest amount times the row count bounds the total, so the sum rarely has to be computed.
-  const row = await executor.selectOne<{ isSafe: number }>(
-    `SELECT CASE
-       WHEN (SELECT coalesce(max(amount), 0) FROM transactions WHERE type = ?)
-         * (SELECT count(*) FROM transactions) <= ${Number.MAX_SAFE_INTEGER} THEN TRUE
-       ELSE (SELECT sum(amount) FROM transactions WHERE type = ?) <= ${Number.MAX_SAFE_INTEGER}
-     END AS isSafe`,
-    [type, type],
-  );
-  return row?.isSafe === 1;
 }

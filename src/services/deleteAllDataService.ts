@@ -2,7 +2,7 @@ import { insertBuiltInRecords } from '../database/builtInRecords';
 import { findRecordCurrency, upsertRecordCurrency } from '../database/currencyRepository';
 import type { Database } from '../database/database';
 import { openDatabase } from '../database/openDatabase';
-import { deleteAllRows, purgeDeletedContent } from '../database/tableNames';
+import { deleteAllRows, purgeDeletedContent } from '../database/bulkWrites';
 import { AppError, toErrorDescriptor } from '../domain/appError';
 import { findCurrency } from '../domain/currencies';
 import { clearSecureStorage } from './pinService';

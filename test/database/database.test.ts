@@ -7,8 +7,9 @@ import { createTestContext } from '../helpers/testContext';
 
 const NON_MONEY_COLUMN_PATTERN =
   /^(id|sequence|reminder_days|is_.+|should_.+|.+_(count|number|percent))$/;
-const USER_TABLE_SQL =
-  "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite_%'";
+// daily_totals is derived from transactions by triggers.
+const USER_TABLE_SQL = `SELECT name FROM sqlite_schema
+  WHERE type = 'table' AND name NOT LIKE 'sqlite_%' AND name <> 'daily_totals'`;
 
 async function createCounterDatabase() {
   const database = createDatabase({ connect: async () => openNodeSqlConnection(':memory:') });

@@ -33,6 +33,7 @@ export async function computeStateDigest({ database, fileStorage }) {
       JSON.stringify(await database.selectAll(`SELECT * FROM ${tableName} ORDER BY rowid`)),
     );
   }
+  hash.update(JSON.stringify(await database.selectAll('SELECT * FROM daily_totals')));
   for (const name of await listReferencedReceiptNames(database)) {
     hash.update(await fileStorage.readBytes(getReceiptUri(fileStorage, name)));
   }

@@ -32,9 +32,11 @@ export async function createSeededContext(seed) {
   return context;
 }
 
+/** Omits daily_totals, which triggers derive from transactions. */
 export async function listTableNames(database) {
   const rows = await database.selectAll(
-    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite_%' ORDER BY 1",
+    `SELECT name FROM sqlite_schema
+     WHERE type = 'table' AND name NOT LIKE 'sqlite_%' AND name <> 'daily_totals' ORDER BY 1`,
   );
   return rows.map(({ name }) => name);
 }
@@ -45,6 +47,7 @@ export async function readLocalData({ database, fileStorage }) {
   for (const name of await listTableNames(database)) {
     tables[name] = await database.selectAll(`SELECT * FROM ${name} ORDER BY rowid`);
   }
+  tables.daily_totals = await database.selectAll('SELECT * FROM daily_totals');
   const receipts = {};
   for (const name of await fileStorage.listEntryNames(getReceiptDirectoryUri(fileStorage))) {
     const bytes = await fileStorage.readBytes(getReceiptUri(fileStorage, name));

@@ -99,9 +99,9 @@ test.each(['Transport', 'Cash'])(
 test('a failed query shows an error with a retry', async () => {
   const context = await renderApp({ seed });
   context.crashReporter.captureError.mockImplementation(() => undefined);
-  await context.database.runScript('ALTER TABLE transactions RENAME TO unavailable');
+  await context.database.runScript('ALTER TABLE daily_totals RENAME TO unavailable');
   await pressByRole('tab', 'Analytics');
-  await context.database.runScript('ALTER TABLE unavailable RENAME TO transactions');
+  await context.database.runScript('ALTER TABLE unavailable RENAME TO daily_totals');
 
   await pressButton('Try again');
 

@@ -46,11 +46,8 @@ export const CREATE_LEDGER = `
   -- Covers list order, search and every filter.
   CREATE INDEX transactions_by_date ON transactions
     (date, sequence, type, amount, category_id, payment_method_id, normalized_note);
-  -- The narrowest index that covers the balance.
-  CREATE INDEX transactions_by_amount ON transactions (type, amount);
-  -- Covers all period totals.
-  CREATE INDEX transactions_by_type ON transactions
-    (type, date, amount, category_id, payment_method_id);
+  -- Finds the largest expenses of a period, and duplicates during an import.
+  CREATE INDEX transactions_by_type ON transactions (type, date, amount);
   CREATE INDEX transactions_by_note ON transactions (type, normalized_note, date)
     WHERE normalized_note <> '';
   CREATE INDEX transactions_with_receipts ON transactions (receipt_paths)
