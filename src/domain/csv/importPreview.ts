@@ -112,10 +112,10 @@ export function planRows(rows: readonly ValidRow[], context: PlanningContext): P
   return rows.map((row, index) => {
     const { duplicateCount = 0, categoryId } = context.storedMatches[index] ?? {};
     return {
-      ...row,
       category: resolveCategory(row, categoryId),
       paymentMethod: resolvePaymentMethod(row.paymentMethodName),
       isDuplicate: duplicateCount > 0 && countOccurrence(row) <= duplicateCount,
+      ...row,
     };
   });
 }

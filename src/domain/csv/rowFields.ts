@@ -107,16 +107,19 @@ export function extractRowFields(layout: RowLayout): RowFields[] {
   const headerCurrencies = table.headers.map(findHeaderCurrency);
   const titleCurrency = findTitleCurrency(table.titleText);
 
+  function getCell(cells: readonly string[], role: ColumnRole): string {
+    return cells[mapping.indexOf(role)] ?? '';
+  }
+
   function extractFields(rowNumber: number, cells: readonly string[]): RowFields {
-    const getCell = (role: ColumnRole) => cells[mapping.indexOf(role)] ?? '';
     const nonZeroIndexes = amountIndexes.filter(
       (index) => !PLACEHOLDER_PATTERN.test(cells[index] ?? ''),
     );
     const amountIndex = nonZeroIndexes[0] ?? amountIndexes.find((index) => cells[index]) ?? -1;
     const amountText = cells[amountIndex] ?? '';
     const amount = parseAmountCell(amountText, currency.code);
-    const dateText = getCell('date');
-    const typeText = getCell('type');
+    const dateText = getCell(cells, 'date');
+    const typeText = getCell(cells, 'type');
     return {
       rowNumber,
       misalignedText: isMisaligned(cells, amountIndex, layout) ? cells.join(table.delimiter) : null,
@@ -129,10 +132,10 @@ export function extractRowFields(layout: RowLayout): RowFields[] {
       namedType: parseTypeCell(typeText),
       amountType: TYPES_BY_ROLE[mapping[amountIndex] ?? 'amount'] ?? amount?.markedType ?? null,
       currencyMark:
-        getCell('currency') ||
+        getCell(cells, 'currency') ||
         (amount?.currencyMark ?? headerCurrencies[amountIndex] ?? titleCurrency ?? null),
-      categoryName: readText(getCell('category')),
-      paymentMethodName: readText(getCell('paymentMethod')),
+      categoryName: readText(getCell(cells, 'category')),
+      paymentMethodName: readText(getCell(cells, 'paymentMethod')),
       note: joinNoteCells(cells, noteIndexes),
     };
   }
