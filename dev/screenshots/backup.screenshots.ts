@@ -2,6 +2,7 @@ import { EVERY_RECORD_SQL } from '../backup/everyRecordSql';
 import { createFakeBackend } from '../backup/fakeBackend';
 import { serveFakeBackend } from '../backup/serveFakeBackend';
 import { test } from '../node/previewDriver';
+import { LIMIT_VARIANTS } from './limitVariants';
 
 const NOW = new Date('2026-05-18T08:30:00Z');
 const EARLIER_BACKUP_DATES = ['2026-01-31', '2026-02-28', '2026-03-30', '2026-04-29'];
@@ -69,9 +70,32 @@ test('backup', async ({ app }) => {
   await app.captureScreenshots('data-restore-confirmation');
   await app.pressButton('Cancel');
 
+  await app.pressButton('Sign out');
+  await app.captureScreenshots('data-sign-out');
+  await app.pressButton('Cancel');
+
   await page.evaluate(() => window.dispatchEvent(new Event('offline')));
   await app.captureScreenshots('data-offline');
 });
+
+for (const [variantName, { width, textScale }] of Object.entries(LIMIT_VARIANTS)) {
+  test(`backup at its limits: ${variantName}`, async ({ app }) => {
+    const capture = (name: string) =>
+      app.captureScreenshots(`data-${name}-${variantName}`, { textScale });
+    const ports = { apiPort: String(server.port), googlePort: String(server.port) };
+    await app.page.setViewportSize({ width, height: 1100 });
+    await app.openApp({ data: 'empty', sql: RECORDS_SQL, ...ports });
+    await app.openDrawerItem('Data');
+    await app.pressButton('Sign in with Google');
+    await app.pressButton('Back up now');
+    await app.page.getByText('Backed up to Google Drive').waitFor();
+    await capture('backups');
+    await app.pressButton(/^Backup from/);
+    await app.pressButton('Restore');
+    await app.page.getByText('Restore this backup?').waitFor();
+    await capture('restore-confirmation');
+  });
+}
 
 test('backup without settings', async ({ app }) => {
   await app.openApp({ data: 'empty', simulate: 'drive-not-set-up' });

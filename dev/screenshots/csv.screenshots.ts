@@ -1,4 +1,5 @@
 import { test, type PreviewDriver } from '../node/previewDriver';
+import { LIMIT_VARIANTS } from './limitVariants';
 
 const BANK_CSV = `Date,Description,Amount,Category
 02/05/2026,Green Street Market,-48.20,Groceries
@@ -14,6 +15,11 @@ const GERMAN_CSV = `Buchungstag;Empfänger;Verwendungszweck;Betrag;Währung;Sald
 02.05.2026;Marktplatz;Wocheneinkauf;1.250;CHF;2.410
 03.05.2026;Stadtwerke;Strom Mai;84;CHF;2.326
 05.05.2026;Bäckerei Sonne;Frühstück;12;CHF;2.314
+`;
+const EXTREME_CSV = `Date,Description,Amount,Category,Payment method
+2025-09-28,Deposit for the apartment on the harbour front,-1000000000.000,Home improvements and repairs,Joint savings account abroad
+2026-04-30,Sale of the family business,999999999.999,Salary,
+2026-05-01,Pharmacy,pending,Health,
 `;
 
 async function pickFile(app: PreviewDriver, buttonName: string, name: string, buffer: Buffer) {
@@ -106,3 +112,31 @@ test('csv export in parts', async ({ app }) => {
   await app.pressButton('Share part 1');
   await app.captureScreenshots('csv-export-parts');
 });
+
+test('csv import with hidden amounts', async ({ app }) => {
+  await app.openApp({ data: 'empty', preferences: { areAmountsHidden: true } });
+  await app.openDrawerItem('Data');
+  await pickFile(app, 'Import CSV', 'statement-may.csv', Buffer.from(BANK_CSV));
+  await app.getByRole('button', 'Show amounts').waitFor();
+  await app.captureScreenshots('csv-import-hidden-amounts');
+});
+
+for (const [variantName, { width, textScale }] of Object.entries(LIMIT_VARIANTS)) {
+  test(`csv import at its limits: ${variantName}`, async ({ app }) => {
+    const capture = (name: string) =>
+      app.captureScreenshots(`csv-import-${name}-${variantName}`, { textScale });
+    await app.page.setViewportSize({ width, height: 1100 });
+    await app.openApp({ data: 'empty', currency: 'KWD' });
+    await app.openDrawerItem('Data');
+    const fileName = 'current-account-statement-january-to-december.csv';
+    await pickFile(app, 'Import CSV', fileName, Buffer.from(EXTREME_CSV));
+    await app.getByRole('tab', 'Valid: 2').waitFor();
+    await capture('preview');
+    await app.pressButton('Columns');
+    await capture('columns');
+    await app.pressButton('Continue');
+    await app.pressButton('Import 2 transactions');
+    await app.getByRole('heading', '2 transactions imported').waitFor();
+    await capture('summary');
+  });
+}

@@ -25,6 +25,40 @@ async function listSavedTypes(context) {
   return (await listSavedRows(context)).map(({ type }) => type);
 }
 
+describe('import while amounts are hidden', () => {
+  async function renderHiddenImport(content) {
+    const context = await renderApp({ preferences: { areAmountsHidden: true } });
+    await openCsvImport(context, content);
+  }
+
+  test('shows no cell of the file before "Show amounts" is pressed', async () => {
+    await renderHiddenImport('Tag;Betrag\n23.09.2025;-7,25');
+
+    expect(screen.getByText('Your amounts are hidden')).toBeOnTheScreen();
+    expect(screen.queryByText(/7,25/)).toBeNull();
+  });
+
+  test('"Show amounts" opens the preview with its amounts', async () => {
+    await renderHiddenImport(VET_CSV);
+
+    await pressButton('Show amounts');
+
+    expect(screen.getAllByText('−€40.00')).toHaveLength(2);
+  });
+
+  test('leaving the import hides amounts again', async () => {
+    await renderHiddenImport(VET_CSV);
+    await pressButton('Show amounts');
+    await pressButton('Import 1 transaction');
+
+    await pressButton('View transactions');
+    await settleApp();
+
+    expect(screen.getByText('Vet')).toBeOnTheScreen();
+    expect(screen.queryByText(/40\.00/)).toBeNull();
+  });
+});
+
 describe('import', () => {
   test('cancelling the picker stays on Data', async () => {
     await renderApp();

@@ -60,7 +60,7 @@ export const backup = {
     save: 'Save a backup file',
     saveDescription: 'Every record and receipt, with no account needed',
     restore: 'Restore from a file',
-    restoreDescription: 'A backup file from this phone or another',
+    restoreDescription: 'Saved on this phone or another',
   },
   restore: {
     button: 'Restore a backup',

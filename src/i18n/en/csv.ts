@@ -20,6 +20,12 @@ export const csv = {
     refusedTitle: 'This file can’t be imported',
     chooseAnother: 'Choose another file',
   },
+  hiddenAmounts: {
+    title: 'Your amounts are hidden',
+    message:
+      'You need to see them to check that the file is read correctly. They are hidden again when you leave the import.',
+    show: 'Show amounts',
+  },
   dateRange: '{{startDate}} – {{endDate}}',
   rowNumber: 'Row {{rowNumber}}',
   refusals: {

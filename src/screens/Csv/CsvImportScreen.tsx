@@ -1,6 +1,7 @@
 import { useTranslate } from '../../i18n/useTranslate';
 import type { RootScreenProps } from '../../navigation/routes';
 import { readPickedCsvFile } from '../../services/csvImportService';
+import { HiddenAmountsGate } from './components/HiddenAmountsGate';
 import { ImportFlow } from './components/ImportFlow';
 import { ProgressStep } from './components/ProgressStep';
 import { RefusalStep } from './components/RefusalStep';
@@ -12,5 +13,9 @@ export function CsvImportScreen({ route: { params } }: RootScreenProps<'CsvImpor
 
   if (error) return <RefusalStep error={error} />;
   if (!table) return <ProgressStep label={t('csv.import.reading')} ratio={0} />;
-  return <ImportFlow table={table} fileName={params.document.name} />;
+  return (
+    <HiddenAmountsGate>
+      <ImportFlow table={table} fileName={params.document.name} />
+    </HiddenAmountsGate>
+  );
 }

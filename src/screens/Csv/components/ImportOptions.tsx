@@ -59,7 +59,7 @@ export function ImportOptions({ selection }: { selection: ImportSelection }) {
         description={t('csv.preview.includeDuplicatesDescription', {
           count: selection.duplicateRows.length,
         })}
-        leading={<IconTile name="copy-outline" color={colors.warning} />}
+        leading={<IconTile name="copy-outline" color={colors.warningFill} />}
         isOn={selection.areDuplicatesIncluded}
         onChange={selection.setAreDuplicatesIncluded}
       />

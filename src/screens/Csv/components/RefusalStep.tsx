@@ -14,7 +14,7 @@ export function RefusalStep({ error }: { error: unknown }) {
   return (
     <ScrollScreen title={t('csv.import.title')} navigationButton="close">
       <EmptyState
-        illustration={<IconIllustration icon="alert-circle-outline" color={colors.warning} />}
+        illustration={<IconIllustration icon="alert-circle-outline" color={colors.warningFill} />}
         title={t('csv.import.refusedTitle')}
         message={getErrorMessage(error)}
         action={{ label: t('csv.import.chooseAnother'), onPress: startCsvImport }}
