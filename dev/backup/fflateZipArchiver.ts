@@ -4,7 +4,7 @@ import type { ZipArchiver } from '../../src/adapters/backup/zipArchiver';
 import type { FileStorage } from '../../src/adapters/fileStorage';
 import type { ArchiveEntry } from '../../src/domain/backup/archiveEntries';
 
-/** For the browser. fflate does not verify checksums. */
+/** For the browser and in-memory tests. fflate does not verify checksums. */
 export function createFflateZipArchiver(fileStorage: FileStorage): ZipArchiver {
   return {
     async createArchive(fileUris, archiveUri) {

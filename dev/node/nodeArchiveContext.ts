@@ -5,7 +5,7 @@ import type { Clock } from '../../src/adapters/clock';
 import { createNodeFileStorage } from './nodeFileStorage';
 import { createNodeRecordContext } from './nodeRecordContext';
 import { openNodeSqlConnection } from './nodeSqlConnection';
-import { createNodeZipArchiver } from './nodeZipArchiver';
+import { nodeZipArchiver } from './nodeZipArchiver';
 
 /**
  * The dependencies of backup, restore and recovery, on real files below `rootDirectory`.
@@ -21,6 +21,6 @@ export function createNodeArchiveContext(rootDirectory: string, clock?: Clock) {
     databaseFile: { ...fileOperations, connect: async () => openNodeSqlConnection(databasePath) },
     fileStorage,
     openMemoryDatabase: async () => openNodeSqlConnection(':memory:'),
-    zipArchiver: createNodeZipArchiver(fileStorage),
+    zipArchiver: nodeZipArchiver,
   };
 }

@@ -1,6 +1,6 @@
 import { createAxiosFileTransferClient } from '../../dev/backup/axiosFileTransferClient';
+import { createFflateZipArchiver } from '../../dev/backup/fflateZipArchiver';
 import { openNodeSqlConnection } from '../../dev/node/nodeSqlConnection';
-import { createNodeZipArchiver } from '../../dev/node/nodeZipArchiver';
 
 function createFakeNetworkMonitor() {
   const listeners = new Set();
@@ -33,6 +33,6 @@ export function createFakeBackupAdapters(fileStorage) {
     fileTransferClient: createAxiosFileTransferClient(fileStorage),
     networkMonitor: createFakeNetworkMonitor(),
     openMemoryDatabase: async () => openNodeSqlConnection(':memory:'),
-    zipArchiver: createNodeZipArchiver(fileStorage),
+    zipArchiver: createFflateZipArchiver(fileStorage),
   };
 }

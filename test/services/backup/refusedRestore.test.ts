@@ -1,5 +1,10 @@
 import { strToU8, zipSync } from 'fflate';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 
+import { createNodeFileStorage } from '../../../dev/node/nodeFileStorage';
+import { nodeZipArchiver } from '../../../dev/node/nodeZipArchiver';
 import {
   addLocalRecords,
   createSampleArchive,
@@ -54,11 +59,18 @@ describe('restore leaves local data unchanged on', () => {
   test('a zip without backup.json', () =>
     expectRefusal(zipSync({ 'photo.jpg': strToU8('photo') }), NOT_A_BACKUP));
 
-  test('a changed byte in an entry', () =>
-    expectRefusal(
+  // On real files, because the in-memory archiver verifies no checksums.
+  test('a changed byte in an entry', async () => {
+    const directory = mkdtempSync(join(tmpdir(), 'pennyfern-restore-'));
+    context.fileStorage = createNodeFileStorage(directory);
+    context.zipArchiver = nodeZipArchiver;
+    await addLocalRecords(context);
+
+    await expectRefusal(
       archive.map((byte, index) => (index === 200 ? byte ^ 1 : byte)),
       { messageKey: 'backup.errors.extractionFailed' },
-    ));
+    ).finally(() => rmSync(directory, { recursive: true }));
+  });
 
   test('a document that is not JSON', () =>
     expectRefusal(zipSync({ 'backup.json': strToU8('{"schemaVersion":1') }), DAMAGED));
