@@ -1,4 +1,4 @@
-import { test, type PreviewDriver } from '../node/previewDriver';
+import { test, type OpenOptions, type PreviewDriver } from '../node/previewDriver';
 
 async function pressButtons(app: PreviewDriver, names: (string | RegExp)[]) {
   for (const name of names) await app.pressButton(name);
@@ -9,9 +9,15 @@ function pressInDialog(app: PreviewDriver, name: string) {
   return app.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }
 
-test('new transaction', async ({ app }) => {
-  await app.openApp({ data: 'sample' });
+/** Waits for Home first: covered before it has loaded, it keeps a skeleton that blocks a capture. */
+async function openForm(app: PreviewDriver, options: OpenOptions) {
+  await app.openApp(options);
+  await app.page.getByTestId('balance').waitFor();
   await app.pressButton('Add transaction');
+}
+
+test('new transaction', async ({ app }) => {
+  await openForm(app, { data: 'sample' });
   await app.captureScreenshots('transaction-form-empty');
   await app.pressButton('Save expense');
   await app.captureScreenshots('transaction-form-errors');
@@ -22,8 +28,8 @@ test('new transaction', async ({ app }) => {
 });
 
 test('sheets and income', async ({ app }) => {
-  await app.openApp({ data: 'empty' });
-  await pressButtons(app, ['Add transaction', '2', '5', 'More categories']);
+  await openForm(app, { data: 'empty' });
+  await pressButtons(app, ['2', '5', 'More categories']);
   await app.captureScreenshots('transaction-form-categories');
   await pressInDialog(app, 'Education');
   await app.pressButton('Date: Today');
@@ -39,8 +45,8 @@ test('sheets and income', async ({ app }) => {
 });
 
 test('receipts', async ({ app }) => {
-  await app.openApp({ data: 'empty' });
-  await pressButtons(app, ['Add transaction', '1', '2', 'Decimal point', '5', 'Food']);
+  await openForm(app, { data: 'empty' });
+  await pressButtons(app, ['1', '2', 'Decimal point', '5', 'Food']);
   await app.pressButton('Add receipt');
   await app.captureScreenshots('transaction-form-receipt-menu');
   await app.pressButton('Take a photo');
@@ -54,24 +60,44 @@ test('receipts', async ({ app }) => {
 });
 
 test('failures', async ({ app }) => {
-  await app.openApp({
+  await openForm(app, {
     data: 'empty',
     simulate: 'camera-denied',
     sql: `CREATE TRIGGER fail_insert BEFORE INSERT ON transactions
           BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`,
   });
-  await pressButtons(app, ['Add transaction', '8', 'Food', 'Add receipt', 'Take a photo']);
+  await pressButtons(app, ['8', 'Food', 'Add receipt', 'Take a photo']);
   await app.captureScreenshots('transaction-form-camera-denied');
   await app.getByRole('button', 'Close').last().click();
   await app.pressButton('Save expense');
   await app.captureScreenshots('transaction-form-save-failed');
 });
 
-test('small phone', async ({ app }) => {
+test('small phones', async ({ app }) => {
   await app.page.setViewportSize({ width: 320, height: 568 });
-  await app.openApp({ data: 'empty' });
-  await pressButtons(app, ['Add transaction', '4', '2']);
+  await openForm(app, { data: 'empty' });
+  await app.pressButton('Save expense');
+  await app.captureScreenshots('transaction-form-small-phone-errors');
+  await pressButtons(app, ['4', '2', 'More categories']);
+  await app.captureScreenshots('transaction-form-small-phone-categories');
+  await pressInDialog(app, 'Personal care');
   await app.captureScreenshots('transaction-form-small-phone');
-  await app.page.setViewportSize({ width: 360, height: 740 });
+  await pressButtons(app, ['Expense. Switch to income', ...'99999999', 'Salary']);
+  await app.captureScreenshots('transaction-form-small-phone-income');
+  await app.page.setViewportSize({ width: 360, height: 640 });
+  await app.captureScreenshots('transaction-form-short-phone');
+  await app.page.setViewportSize({ width: 375, height: 718 });
   await app.captureScreenshots('transaction-form-medium-phone');
+});
+
+test('large text', async ({ app }) => {
+  // The preview reports a fontScale of 1. The shorter window selects the layout for 2.
+  await app.page.setViewportSize({ width: 390, height: 780 });
+  await openForm(app, { data: 'extreme', currency: 'KWD' });
+  await pressButtons(app, ['9', 'Plus', '3']);
+  await app.captureScreenshots('transaction-form-large-text', { textScale: 2 });
+  await app.pressButton('More categories');
+  await app.captureScreenshots('transaction-form-large-text-categories', { textScale: 2 });
+  await pressInDialog(app, 'New category');
+  await app.captureScreenshots('transaction-form-large-text-new-category', { textScale: 2 });
 });

@@ -1,6 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, pressByRole } from './renderApp';
+import { listTransactions } from '../../src/database/transactionRepository';
+import { getReceiptUri } from '../../src/services/storagePaths';
+import { fillField, pressButton, pressByRole, renderApp } from './renderApp';
+import { saveTransactions } from './testContext';
 
 const KEY_LABELS = {
   '.': 'Decimal point',
@@ -35,4 +38,33 @@ export async function enterTransaction({ amount, category, note, paymentMethod, 
   if (paymentMethod) await choosePaymentMethod(paymentMethod);
   if (note) await fillField('Note', note);
   await pressButton(/^Save (expense|income)$/);
+}
+
+export const LUNCH = { amount: 1250, note: 'Lunch', paymentMethodId: 'cash', date: '2026-05-15' };
+
+export function listSavedTransactions(context) {
+  return listTransactions(context.database, {}, { limit: 10 });
+}
+
+export async function openNewForm(options) {
+  const context = await renderApp(options);
+  await pressButton('Add transaction');
+  return context;
+}
+
+export async function openLunchForm(receiptPaths = []) {
+  const context = await renderApp({
+    async seed(seeded) {
+      for (const name of receiptPaths) {
+        await seeded.fileStorage.writeFile(getReceiptUri(seeded.fileStorage, name), 'jpeg');
+      }
+      await saveTransactions(seeded, [{ ...LUNCH, receiptPaths }]);
+    },
+  });
+  await pressButton(/^Lunch,/);
+  return context;
+}
+
+export function queryButton(name) {
+  return screen.queryByRole('button', { name });
 }

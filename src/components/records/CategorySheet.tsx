@@ -10,6 +10,7 @@ import { Sheet } from '../overlays/Sheet';
 import { SheetBody } from '../overlays/SheetBody';
 import { TileButton } from '../TileButton';
 import { CategoryFormSheet } from './CategoryFormSheet';
+import { useCategoryTileStyle } from './useCategoryTileStyle';
 
 export interface RecordSheetProps {
   isVisible: boolean;
@@ -29,6 +30,7 @@ export function CategorySheet(props: RecordSheetProps & { type: TransactionType 
   const categories = useLedger().categories.filter(
     ({ id, type }) => type === props.type && !props.excludedIds?.includes(id),
   );
+  const tileStyle = useCategoryTileStyle();
   const [isFormVisible, setIsFormVisible] = useState(false);
 
   function selectCategory(id: string) {
@@ -52,6 +54,7 @@ export function CategorySheet(props: RecordSheetProps & { type: TransactionType 
                 icon={icon as IconName}
                 color={color}
                 isSelected={id === props.selectedId}
+                style={tileStyle}
                 onPress={() => selectCategory(id)}
               />
             ))}
@@ -61,6 +64,7 @@ export function CategorySheet(props: RecordSheetProps & { type: TransactionType 
                 aria-label={t('categories.category.new')}
                 icon="add"
                 color={colors.accent}
+                style={tileStyle}
                 onPress={() => setIsFormVisible(true)}
               />
             )}

@@ -2,6 +2,7 @@ export const transactionForm = {
   title: { new: 'New transaction', edit: 'Edit transaction', duplicate: 'New copy' },
   save: { expense: 'Save expense', income: 'Save income' },
   saved: { expense: 'Expense saved', income: 'Income saved' },
+  switchFrom: { expense: 'Expense. Switch to income', income: 'Income. Switch to expense' },
   updated: 'Changes saved',
   duplicate: 'Duplicate',
   more: 'More',

@@ -9,7 +9,7 @@ const STEP_DELAY_MS = UNDO_DURATION_MS + 2000;
 
 /**
  * Deletes receipt files that nothing refers to, after launch and after each write. A file must be
- * unreferenced at two checks `STEP_DELAY_MS` apart, which spares one that is being
+ * unreferenced at two checks `STEP_DELAY_MS` apart, which excludes one that is being
  * imported. A write restarts the sequence, so every Undo expires before a deletion.
  */
 export function useReceiptMaintenance(): void {

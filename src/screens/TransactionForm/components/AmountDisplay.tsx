@@ -1,5 +1,5 @@
 import { useFormikContext } from 'formik';
-import { useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from '../../../components/forms/FieldFrame';
@@ -12,18 +12,25 @@ import { useTranslate } from '../../../i18n/useTranslate';
 import { useAppTheme } from '../../../theme/appTheme';
 import { GUTTER, TEXT_VARIANTS } from '../../../theme/tokens';
 import { formatCalculation, formatEntryParts } from '../amountText';
+import type { FormLayout } from '../formLayout';
 import type { TransactionFormValues } from '../formValues';
-import type { FormLayout } from '../hooks/useFormLayout';
 import type { KeypadStore } from '../keypadStore';
 
 const DIGIT_WIDTH_EM = 0.6;
 const SYMBOL_SIZE_RATIO = 0.7;
 
+interface AmountDisplayProps {
+  keypad: KeypadStore;
+  layout: FormLayout;
+  /** Shares the amount's row, and aligns the amount to the right. */
+  leading: ReactNode;
+}
+
 /** The amount being entered. As an input, it is not masked by "hide amounts". */
-export function AmountDisplay({ keypad, layout }: { keypad: KeypadStore; layout: FormLayout }) {
+export function AmountDisplay({ keypad, layout, leading }: AmountDisplayProps) {
   const t = useTranslate();
   const { tw } = useAppTheme();
-  const { width } = useWindowDimensions();
+  const [amountWidth, setAmountWidth] = useState(useWindowDimensions().width - 2 * GUTTER);
   const { moneyFormatter } = useLedger();
   const getErrorMessage = useErrorMessage();
   const { values, submitCount } = useFormikContext<TransactionFormValues>();
@@ -37,7 +44,7 @@ export function AmountDisplay({ keypad, layout }: { keypad: KeypadStore; layout:
   const parts = formatEntryParts(expression, result, moneyFormatter);
   const text = joinMoneyParts(parts);
   const variant = layout.isCompact || layout.isKeyboardVisible ? 'display' : 'entry';
-  const fittingSize = Math.floor((width - 2 * GUTTER) / (text.length * DIGIT_WIDTH_EM));
+  const fittingSize = Math.floor(amountWidth / (text.length * DIGIT_WIDTH_EM));
   const fontSize = Math.min(TEXT_VARIANTS[variant].fontSize, fittingSize);
   const typeColor = values.type === 'income' ? 'success' : 'text';
   const renderSymbol = (symbol: string) => (
@@ -53,9 +60,18 @@ export function AmountDisplay({ keypad, layout }: { keypad: KeypadStore; layout:
 
   return (
     <View
-      style={tw.style('px-4 pb-1 items-center', !layout.isKeyboardVisible && 'grow justify-center')}
+      style={tw.style(
+        'px-4',
+        !leading && 'pb-1',
+        !layout.isKeyboardVisible && 'grow justify-center',
+      )}
     >
-      <View style={tw`min-h-4.5 max-w-full flex-row flex-wrap justify-center gap-x-2`}>
+      <View
+        style={tw.style(
+          'flex-row flex-wrap gap-x-2',
+          leading ? 'justify-end' : 'min-h-4.5 justify-center',
+        )}
+      >
         {calculation !== null && (
           <Text variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="head">
             {calculation}
@@ -63,26 +79,30 @@ export function AmountDisplay({ keypad, layout }: { keypad: KeypadStore; layout:
         )}
         {errorKey !== null && <FieldError message={getErrorMessage({ messageKey: errorKey })} />}
       </View>
-      {/* Closing the keyboard brings the keypad back. */}
-      <Touchable
-        aria-live="polite"
-        aria-label={t('common.fieldValue', { label: t('common.amount'), value: text })}
-        onPress={() => Keyboard.dismiss()}
-        style={tw`self-stretch`}
-      >
-        <Text
-          variant={variant}
-          color={expression === '' ? 'textMuted' : typeColor}
-          numberOfLines={1}
-          allowFontScaling={false}
-          style={[tw`text-center`, { fontSize }]}
+      <View style={tw`flex-row items-center gap-3`}>
+        {leading}
+        {/* Closing the keyboard brings the keypad back. */}
+        <Touchable
+          aria-live="polite"
+          aria-label={t('common.fieldValue', { label: t('common.amount'), value: text })}
+          onPress={() => Keyboard.dismiss()}
+          onLayout={({ nativeEvent }) => setAmountWidth(nativeEvent.layout.width)}
+          style={tw`flex-1`}
         >
-          {parts.sign}
-          {renderSymbol(parts.prefix)}
-          {parts.integer + parts.fraction}
-          {renderSymbol(parts.suffix)}
-        </Text>
-      </Touchable>
+          <Text
+            variant={variant}
+            color={expression === '' ? 'textMuted' : typeColor}
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={[leading ? tw`text-right` : tw`text-center`, { fontSize }]}
+          >
+            {parts.sign}
+            {renderSymbol(parts.prefix)}
+            {parts.integer + parts.fraction}
+            {renderSymbol(parts.suffix)}
+          </Text>
+        </Touchable>
+      </View>
     </View>
   );
 }

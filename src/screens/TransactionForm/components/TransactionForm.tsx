@@ -24,9 +24,10 @@ import { useFormLayout } from '../hooks/useFormLayout';
 import { useNoteSuggestions } from '../hooks/useNoteSuggestions';
 import { useReceipts } from '../hooks/useReceipts';
 import { useSaveTransaction } from '../hooks/useSaveTransaction';
+import { useTypeChange } from '../hooks/useTypeChange';
 import { createKeypadStore } from '../keypadStore';
 import { AmountDisplay } from './AmountDisplay';
-import { CategoryGrid } from './CategoryGrid';
+import { CategoryPicker } from './CategoryPicker';
 import { DetailChips } from './DetailChips';
 import { EditActions } from './EditActions';
 import { Keypad } from './Keypad';
@@ -34,7 +35,7 @@ import { LeaveGuard } from './LeaveGuard';
 import { NoteField } from './NoteField';
 import { ReceiptChips } from './ReceiptChips';
 import { ReceiptNotice } from './ReceiptNotice';
-import { TypeTabs } from './TypeTabs';
+import { TypeChip, TypeTabs } from './TypeControls';
 
 interface TransactionFormProps extends TransactionFormData {
   title: string;
@@ -69,6 +70,7 @@ export function TransactionForm({ title, params, source, ...props }: Transaction
     leaveScreen,
   );
 
+  const typeProps = { type: formik.values.type, onChange: useTypeChange(formik) };
   const suggestions = useNoteSuggestions(formik.values);
   const layout = useFormLayout({
     hasBanner: saveErrorMessage !== null || receipts.noticeName !== null,
@@ -81,7 +83,7 @@ export function TransactionForm({ title, params, source, ...props }: Transaction
     void formik.submitForm();
   }
 
-  const { isKeyboardVisible, hasFixedTabs } = layout;
+  const { isKeyboardVisible, hasTypeTabs } = layout;
   return (
     <FormikProvider value={formik}>
       <LeaveGuard
@@ -93,7 +95,7 @@ export function TransactionForm({ title, params, source, ...props }: Transaction
         title={title}
         navigationButton="close"
         actions={edited && <EditActions transactionId={edited.id} onDeleted={leaveScreen} />}
-        toolbar={hasFixedTabs && !isKeyboardVisible && <TypeTabs />}
+        toolbar={hasTypeTabs && !isKeyboardVisible && <TypeTabs {...typeProps} />}
         footer={
           <>
             <ReceiptNotice receipts={receipts} />
@@ -101,19 +103,26 @@ export function TransactionForm({ title, params, source, ...props }: Transaction
               <Banner tone="danger" title={t('common.notSavedTitle')} message={saveErrorMessage} />
             )}
             {!isKeyboardVisible && <Keypad isCompact={layout.isCompact} onKey={keypad.pressKey} />}
-            <Button label={t(`transactionForm.save.${formik.values.type}`)} onPress={submitForm} />
+            <Button
+              label={t(`transactionForm.save.${formik.values.type}`)}
+              isCompact={!hasTypeTabs}
+              onPress={submitForm}
+            />
           </>
         }
       >
-        <AmountDisplay keypad={keypad} layout={layout} />
+        <AmountDisplay
+          keypad={keypad}
+          layout={layout}
+          leading={!hasTypeTabs && <TypeChip {...typeProps} />}
+        />
         <KeyboardScrollView
           style={isKeyboardVisible ? tw`flex-1` : tw`grow-0`}
           contentContainerStyle={tw`px-4`}
           showsVerticalScrollIndicator
         >
-          <View style={tw.style('gap-2 pb-2', isKeyboardVisible && 'hidden')}>
-            <CategoryGrid layout={layout} mostUsedIds={props.mostUsedCategoryIds} />
-            {!hasFixedTabs && <TypeTabs />}
+          <View style={tw.style(isKeyboardVisible && 'hidden')}>
+            <CategoryPicker layout={layout} mostUsedIds={props.mostUsedCategoryIds} />
           </View>
           <NoteField suggestions={suggestions} />
           <DetailChips>

@@ -9,6 +9,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { SheetBody } from '../../../components/overlays/SheetBody';
 import { getPaymentMethodIcon } from '../../../components/records/PaymentMethodSheet';
+import { useCategoryTileStyle } from '../../../components/records/useCategoryTileStyle';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { TileButton } from '../../../components/TileButton';
 import { TRANSACTION_TYPES } from '../../../domain/transaction';
@@ -83,6 +84,7 @@ export function CategoryFilterSheet({ filter, updateFilter, ...sheetProps }: Fil
   const t = useTranslate();
   const { tw } = useAppTheme();
   const { categories } = useLedger();
+  const tileStyle = useCategoryTileStyle();
   const { categoryIds = [] } = filter;
   return (
     <Sheet {...sheetProps}>
@@ -102,6 +104,7 @@ export function CategoryFilterSheet({ filter, updateFilter, ...sheetProps }: Fil
                     label={name}
                     icon={icon as IconName}
                     color={color}
+                    style={tileStyle}
                     onPress={() => updateFilter({ categoryIds: toggleId(categoryIds, id) })}
                   />
                 ))}

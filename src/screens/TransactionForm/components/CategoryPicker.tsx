@@ -5,72 +5,63 @@ import { View } from 'react-native';
 import { FieldError, useFormField } from '../../../components/forms/FieldFrame';
 import { playSelectionHaptic } from '../../../components/haptics';
 import { useLedger } from '../../../components/hooks/useLedger';
-import type { IconName } from '../../../components/Icon';
 import { CategorySheet } from '../../../components/records/CategorySheet';
-import { TileButton } from '../../../components/TileButton';
-import { useTranslate } from '../../../i18n/useTranslate';
 import type { TransactionFormData } from '../../../services/transactionFormService';
 import { useAppTheme } from '../../../theme/appTheme';
+import type { FormLayout } from '../formLayout';
 import type { TransactionFormValues } from '../formValues';
-import type { FormLayout } from '../hooks/useFormLayout';
 import { listVisibleCategories } from '../visibleCategories';
+import { CategoryChips, CategoryTiles } from './CategoryChoices';
 
-interface CategoryGridProps {
+/** The number of chips that fit the narrowest window, so that the selected one is in view. */
+const CHIP_COUNT = 2;
+
+interface CategoryPickerProps {
   layout: FormLayout;
   mostUsedIds: TransactionFormData['mostUsedCategoryIds'];
 }
 
-export function CategoryGrid({ layout, mostUsedIds }: CategoryGridProps) {
-  const t = useTranslate();
-  const { tw, colors } = useAppTheme();
+/** The most used categories, and a sheet with all of them. */
+export function CategoryPicker({ layout, mostUsedIds }: CategoryPickerProps) {
+  const { tw } = useAppTheme();
   const { type } = useFormikContext<TransactionFormValues>().values;
   const { value: selectedId, errorMessage, setValue } = useFormField<string>('categoryId');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  // The last selection that had no tile. It keeps its tile when another one is pressed.
+  // The last selection that was not visible. It stays visible when another one is pressed.
   const [pinnedId, setPinnedId] = useState(selectedId);
 
   const categories = useLedger().categories.filter((category) => category.type === type);
+  const tileCount = layout.categoryColumnCount * layout.categoryRowCount - 1;
   const visibleCategories = listVisibleCategories(categories, {
     mostUsedIds: mostUsedIds[type],
     pinnedId,
-    count: layout.categoryColumnCount * layout.categoryRowCount - 1,
+    count: layout.hasCategoryTiles ? tileCount : CHIP_COUNT,
   });
   const isSelectionHidden =
     selectedId !== '' && !visibleCategories.some(({ id }) => id === selectedId);
   if (isSelectionHidden && pinnedId !== selectedId) setPinnedId(selectedId);
 
-  const tileStyle = tw`w-1/${layout.categoryColumnCount}`;
+  const choicesProps = {
+    categories: visibleCategories,
+    selectedId,
+    onSelect(id: string) {
+      playSelectionHaptic();
+      setValue(id);
+    },
+    onMore: () => setIsSheetVisible(true),
+  };
   return (
-    <View>
+    <>
       {errorMessage !== undefined && (
         <View style={tw`items-center pb-1`}>
           <FieldError message={errorMessage} />
         </View>
       )}
-      <View style={tw`flex-row flex-wrap gap-y-0.5`}>
-        {visibleCategories.map(({ id, name, icon, color }) => (
-          <TileButton
-            key={id}
-            label={name}
-            icon={icon as IconName}
-            color={color}
-            isSelected={id === selectedId}
-            style={tileStyle}
-            onPress={() => {
-              playSelectionHaptic();
-              setValue(id);
-            }}
-          />
-        ))}
-        <TileButton
-          label={t('transactionForm.more')}
-          aria-label={t('transactionForm.moreCategories')}
-          icon="grid-outline"
-          color={colors.textMuted}
-          style={tileStyle}
-          onPress={() => setIsSheetVisible(true)}
-        />
-      </View>
+      {layout.hasCategoryTiles ? (
+        <CategoryTiles {...choicesProps} columnCount={layout.categoryColumnCount} />
+      ) : (
+        <CategoryChips {...choicesProps} />
+      )}
       <CategorySheet
         isVisible={isSheetVisible}
         type={type}
@@ -78,6 +69,6 @@ export function CategoryGrid({ layout, mostUsedIds }: CategoryGridProps) {
         onSelect={setValue}
         onClose={() => setIsSheetVisible(false)}
       />
-    </View>
+    </>
   );
 }
