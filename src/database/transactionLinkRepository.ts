@@ -9,3 +9,17 @@ export async function listLinkableIds(executor: SqlExecutor): Promise<Set<string
   );
   return new Set(rows.map((row) => row.id));
 }
+
+/** The name of the subscription or loan `id`, or the note of the rule `id`, which can be empty. */
+export async function findLinkedRecordName(
+  executor: SqlExecutor,
+  id: string,
+): Promise<string | null> {
+  const [row] = await executor.selectAll<{ name: string }>(
+    `SELECT note AS name FROM recurring_rules WHERE id = ?
+     UNION ALL SELECT name FROM subscriptions WHERE id = ?
+     UNION ALL SELECT name FROM loans WHERE id = ?`,
+    [id, id, id],
+  );
+  return row?.name ?? null;
+}

@@ -1,4 +1,3 @@
-import { findTransaction } from '../database/transactionRepository';
 import {
   createTransactions,
   deleteTransactions,
@@ -7,12 +6,8 @@ import {
 } from '../services/transactionService';
 import { baseApi, createQueryFn } from './baseApi';
 
-export const transactionApi = baseApi.injectEndpoints({
+const transactionApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    getTransaction: build.query({
-      queryFn: createQueryFn(({ database }, id: string) => findTransaction(database, id)),
-      providesTags: ['Transaction'],
-    }),
     createTransactions: build.mutation({
       queryFn: createQueryFn(createTransactions),
       invalidatesTags: ['Transaction'],
@@ -33,7 +28,6 @@ export const transactionApi = baseApi.injectEndpoints({
 });
 
 export const {
-  useGetTransactionQuery,
   useCreateTransactionsMutation,
   useUpdateTransactionMutation,
   useDeleteTransactionsMutation,

@@ -1,3 +1,4 @@
+import { findLinkedRecordName } from '../database/transactionLinkRepository';
 import {
   updateTransactionAssignments,
   type TransactionAssignment,
@@ -33,6 +34,10 @@ export const transactionListApi = baseApi.injectEndpoints({
       // Scrolling requests a new window for each page; only the current one stays in memory.
       keepUnusedDataFor: 0,
     }),
+    getLinkedRecordName: build.query({
+      queryFn: createQueryFn(({ database }, id: string) => findLinkedRecordName(database, id)),
+      providesTags: ['Subscription', 'Loan', 'RecurringRule'],
+    }),
     editTransactions: build.mutation({
       queryFn: createQueryFn(editTransactions),
       invalidatesTags: ['Transaction'],
@@ -50,6 +55,7 @@ export const {
   useSearchTransactionsQuery,
   useGetTransactionWindowQuery,
   useLazyGetTransactionWindowQuery,
+  useGetLinkedRecordNameQuery,
   useEditTransactionsMutation,
   useRestoreAssignmentsMutation,
 } = transactionListApi;

@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { listTransactions } from '../../src/database/transactionRepository';
+import { recordLoanPayment } from '../../src/services/loanService';
+import { saveTestLoan } from '../helpers/loanFixtures';
 import {
   fillField,
   openDrawerItem,
@@ -12,7 +14,8 @@ import {
   renderApp,
   simulateEvent,
 } from '../helpers/renderApp';
-import { failWrites, saveTransactions } from '../helpers/testContext';
+import { changeCurrency } from '../helpers/settings';
+import { failWrites, saveTransactions, TODAY } from '../helpers/testContext';
 import { getListedRow, getListedTitles } from '../helpers/transactionList';
 
 const SEARCH_LABEL = 'Search notes and categories';
@@ -149,6 +152,68 @@ describe('filters', () => {
     await fillField('Maximum', '12,50');
     await pressButton('Apply');
     expect(getListedTitles()).toEqual(['Lunch']);
+  });
+
+  test('a currency change that rescales amounts removes the amount filter', async () => {
+    await openList();
+    await pressButton('Filter by amount');
+    await fillField('Maximum', '10');
+    await pressButton('Apply');
+    await changeCurrency('KWD');
+    await openDrawerItem('Transactions');
+    expect(screen.getByText('4 transactions')).toBeOnTheScreen();
+  });
+});
+
+describe('the filter for a linked record', () => {
+  async function openLoanExpenses() {
+    await renderApp({
+      async seed(context) {
+        const loanId = await saveTestLoan(context);
+        await saveTransactions(context, [{ note: 'Lunch' }]);
+        await recordLoanPayment(context, {
+          loanId,
+          installmentNumber: 1,
+          paidDate: TODAY,
+          shouldCreateExpense: true,
+        });
+      },
+    });
+    await openDrawerItem('Loans');
+    await pressButton(/Car loan/);
+    await pressButton('More options');
+    await pressButton('See its expenses');
+  }
+
+  test('lists only the transactions of that record', async () => {
+    await openLoanExpenses();
+    expect(getListedTitles()).toEqual(['Car loan']);
+  });
+
+  test('is removed by the chip that names the record', async () => {
+    await openLoanExpenses();
+    await pressButton('Remove Car loan');
+    expect(getListedTitles()).toEqual(['Car loan', 'Lunch']);
+  });
+});
+
+describe('export', () => {
+  const EXPORT_LABEL = 'Export these transactions as CSV';
+
+  test('shares only the listed transactions', async () => {
+    const { fileSharer } = await openList();
+    await fillField(SEARCH_LABEL, 'taxi');
+    await pressButton(EXPORT_LABEL);
+    const csvText = Buffer.from(fileSharer.sharedFiles[0].bytes).toString();
+    expect(csvText.trim().split(/\r?\n/)).toEqual([
+      'date,type,amount,category,payment_method,note',
+      '2026-05-18,expense,8.20,Transport,Cash,Taxi',
+    ]);
+  });
+
+  test('is disabled without results', async () => {
+    await openList([]);
+    expect(screen.getByRole('button', { name: EXPORT_LABEL })).toBeDisabled();
   });
 });
 

@@ -1,3 +1,5 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+
 import { useDates } from '../../../components/hooks/useDates';
 import { useLedger } from '../../../components/hooks/useLedger';
 import { useMoney } from '../../../components/hooks/useMoney';
@@ -6,6 +8,7 @@ import type { TransactionFilter } from '../../../domain/transaction';
 import { findDatePreset, hasDateRange, toggleId } from '../../../domain/transactionFilters';
 import { useTranslate } from '../../../i18n/useTranslate';
 import { useToday } from '../../../store/hooks';
+import { useGetLinkedRecordNameQuery } from '../../../store/transactionListApi';
 
 export const FILTER_NAMES = ['date', 'type', 'category', 'paymentMethod', 'amount'] as const;
 export type FilterName = (typeof FILTER_NAMES)[number];
@@ -27,6 +30,9 @@ export function useActiveFilters(filter: TransactionFilter): ActiveFilter[] {
   const { formatShortDate, formatMonth } = useDates();
   const { getCategory, getPaymentMethod } = useLedger();
   const { startDate, endDate, minAmount, maxAmount, categoryIds, paymentMethodIds } = filter;
+  const linkField = LINK_FIELDS.find((field) => filter[field] !== undefined);
+  const linkedId = linkField && filter[linkField];
+  const linkedName = useGetLinkedRecordNameQuery(linkedId ?? skipToken).currentData;
 
   function formatRange<Value>(format: (value: Value) => string, start?: Value, end?: Value) {
     if (start === undefined) {
@@ -50,10 +56,9 @@ export function useActiveFilters(filter: TransactionFilter): ActiveFilter[] {
     if (label !== null) activeFilters.push({ name, label, removal });
   }
 
-  for (const field of LINK_FIELDS) {
-    if (filter[field]) {
-      addFilter('link', t(`transactions.filters.links.${field}`), { [field]: undefined });
-    }
+  if (linkField) {
+    const label = linkedName || t(`transactions.filters.links.${linkField}`);
+    addFilter('link', label, { [linkField]: undefined });
   }
   addFilter('date', formatDateRange(), { startDate: undefined, endDate: undefined });
   if (filter.type) {
