@@ -25,3 +25,14 @@ test('home and analytics without records', async ({ app }) => {
   await app.getByRole('tab', 'Analytics').click();
   await app.captureScreenshots('analytics-empty');
 });
+
+test('load errors of the screens that read transactions', async ({ app }) => {
+  await app.openApp({ data: 'empty', sql: 'ALTER TABLE transactions RENAME TO unavailable' });
+  await app.captureScreenshots('home-error');
+  await app.getByRole('tab', 'Analytics').click();
+  await app.captureScreenshots('analytics-error');
+  for (const screenName of ['Transactions', 'Calendar', 'Categories']) {
+    await app.openDrawerItem(screenName);
+    await app.captureScreenshots(`${screenName.toLowerCase()}-error`);
+  }
+});

@@ -34,7 +34,7 @@ test('rows show their usage counts', async () => {
   await openCategories();
 
   expect(queryButton('Pets, 2 transactions')).toBeOnTheScreen();
-  expect(queryButton('Travel, Not used yet')).toBeOnTheScreen();
+  expect(queryButton('Travel, No transactions')).toBeOnTheScreen();
 });
 
 test('a new category takes the type of the segment and the chosen icon and colour', async () => {

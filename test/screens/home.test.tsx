@@ -10,6 +10,7 @@ import {
   settleApp,
   simulateEvent,
 } from '../helpers/renderApp';
+import { changeCurrency, chooseCurrency } from '../helpers/settings';
 import { saveTransactions } from '../helpers/testContext';
 
 const seed = (context) =>
@@ -82,6 +83,15 @@ test('Analytics shows the daily average of the month', async () => {
   expect(screen.getByTestId('daily-average')).toHaveTextContent('Daily average€2.92');
 });
 
+test('Analytics calls a change that rounds to 0% about the same', async () => {
+  const rows = [{ amount: 100_000, date: '2026-04-10' }, { amount: 100_400 }];
+  await renderApp({ seed: (context) => saveTransactions(context, rows) });
+
+  await pressByRole('tab', 'Analytics');
+
+  expect(screen.getByText('About the same as this point in April')).toBeOnTheScreen();
+});
+
 test.each(['Transport', 'Cash'])(
   'tapping %s on Analytics lists only its transactions',
   async (name) => {
@@ -110,22 +120,26 @@ test('a failed query shows an error with a retry', async () => {
 
 test('the currency confirmation shows an amount before and after', async () => {
   await renderApp({ seed: (context) => saveTransactions(context, [{ amount: 1200 }]) });
-  await openDrawerItem('Settings');
-  await pressButton(/^Currency:/);
 
-  await pressByRole('radio', 'Japanese Yen, JPY');
+  await chooseCurrency('JPY');
 
   expect(screen.getByTestId('currency-example')).toHaveTextContent('Now€12.00After the change¥12');
 });
 
 test('Home shows relabelled amounts after a currency change', async () => {
   await renderApp({ seed });
-  await openDrawerItem('Settings');
-  await pressButton(/^Currency:/);
-  await pressByRole('radio', 'Japanese Yen, JPY');
 
-  await pressButton('Change');
+  await changeCurrency('JPY');
   await openDrawerItem('Home');
 
   expect(screen.getByTestId('balance')).toHaveTextContent('Balance¥947.50');
+});
+
+test('Settings links to the Data screen', async () => {
+  await renderApp();
+  await openDrawerItem('Settings');
+
+  await pressButton(/^Backup and files/);
+
+  expect(screen.getByRole('heading', { name: 'Data' })).toBeOnTheScreen();
 });

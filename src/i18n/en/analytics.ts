@@ -1,7 +1,10 @@
 export const analytics = {
   dailyAverage: 'Daily average',
-  changeOnSpan: '{{change}} on this point in {{month}}',
-  changeOnMonth: '{{change}} on {{month}}',
+  changed: { span: '{{change}} on this point in {{month}}', month: '{{change}} on {{month}}' },
+  unchanged: {
+    span: 'About the same as this point in {{month}}',
+    month: 'About the same as {{month}}',
+  },
   expense: {
     tab: 'Spending',
     totalSoFar: 'Spent so far',

@@ -2,7 +2,7 @@ export const categories = {
   paymentSegment: 'Payment',
   ownSection: 'Your own',
   builtInSection: 'Built in',
-  unused: 'Not used yet',
+  unused: 'No transactions',
   rowLabel: '{{name}}, {{usage}}',
   addFirst: 'Add your own',
   newTile: 'New',

@@ -2,6 +2,8 @@ export const settings = {
   general: 'General',
   appearance: 'Appearance',
   yourData: 'Your data',
+  backupAndFiles: 'Backup and files',
+  backupAndFilesDescription: 'Back up, restore, import or export',
   version: 'Pennyfern {{version}}',
   hideAmounts: 'Hide amounts',
   hideAmountsDescription: 'Mask figures on every screen',

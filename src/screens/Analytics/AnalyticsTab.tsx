@@ -12,7 +12,7 @@ import { useSelectedMonth } from '../../components/hooks/useSelectedMonth';
 import { IconIllustration } from '../../components/Illustration';
 import { MonthStepper } from '../../components/PeriodStepper';
 import { QueryContent } from '../../components/QueryContent';
-import { getMonthRange } from '../../domain/dates';
+import { getMonth, getMonthRange } from '../../domain/dates';
 import { TRANSACTION_TYPES, type TransactionType } from '../../domain/transaction';
 import { useTranslate } from '../../i18n/useTranslate';
 import type { TypeAnalytics } from '../../services/analyticsService';
@@ -31,9 +31,12 @@ function AnalyticsContent({
   const t = useTranslate();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
+  const today = useToday();
   const { formatMonth } = useDates();
   const breakdownProps = { type, period: getMonthRange(analytics.month), breakdown: analytics };
   const hasTrend = analytics.trend.some(({ amount }) => amount > 0);
+  // The form starts on today's date, and below the chart the button would lie under the FAB.
+  const canAdd = getMonth(today) === analytics.month && !hasTrend;
   const addAction = {
     label: t(`analytics.${type}.add`),
     onPress: () => navigation.navigate('TransactionForm', { type }),
@@ -51,8 +54,7 @@ function AnalyticsContent({
           illustration={<IconIllustration icon="pie-chart-outline" color={colors.accent} />}
           title={t(`analytics.${type}.emptyTitle`, { month: formatMonth(analytics.month, 'name') })}
           message={t(`analytics.${type}.emptyMessage`)}
-          // Below the chart the button would lie under the FAB.
-          action={hasTrend ? undefined : addAction}
+          action={canAdd ? addAction : undefined}
         />
       )}
     </>

@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 
 import { ListCard } from '../../components/Card';
+import { useOpenDrawerScreen } from '../../components/hooks/useOpenDrawerScreen';
 import { IconTile } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
 import { Logo } from '../../components/Logo';
 import { ScrollScreen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -27,6 +29,21 @@ function HideAmountsRow() {
       leading={<IconTile name="eye-off-outline" color={RECORD_COLORS.violet} />}
       isOn={usePreference('areAmountsHidden')}
       onChange={(areAmountsHidden) => updatePreferences({ areAmountsHidden })}
+    />
+  );
+}
+
+function DataRow() {
+  const t = useTranslate();
+  const openDrawerScreen = useOpenDrawerScreen();
+  return (
+    <ListRow
+      title={t('settings.backupAndFiles')}
+      subtitle={t('settings.backupAndFilesDescription')}
+      isSubtitleMultiline
+      leading={<IconTile name="cloud-upload-outline" color={RECORD_COLORS.blue} />}
+      hasChevron
+      onPress={() => openDrawerScreen('Data')}
     />
   );
 }
@@ -60,6 +77,7 @@ export function SettingsScreen() {
       <LockSettingsSection />
       <SectionLabel title={t('settings.yourData')} />
       <ListCard>
+        <DataRow />
         <DeleteAllDataRow />
       </ListCard>
       <VersionFooter />

@@ -23,11 +23,12 @@ function ChangeBadge({ type, analytics: { changePercent, isRunning, month } }: T
   const { tw } = useAppTheme();
   const { formatMonth } = useDates();
   if (changePercent === null) return null;
+  const outcome = changePercent === 0 ? 'unchanged' : 'changed';
   return (
     <View style={tw`flex-row -mt-1`}>
       <Badge
         tone={getChangeTone(type, changePercent)}
-        label={t(isRunning ? 'analytics.changeOnSpan' : 'analytics.changeOnMonth', {
+        label={t(`analytics.${outcome}.${isRunning ? 'span' : 'month'}`, {
           change: t(getChangeKey(changePercent), { percent: Math.abs(changePercent) }),
           month: formatMonth(addMonthsToMonth(month, -1), 'name'),
         })}
@@ -58,7 +59,7 @@ export function TrendCard({ type, analytics }: TrendCardProps) {
             <Text variant="caption" color="textMuted">
               {t('analytics.dailyAverage')}
             </Text>
-            <Amount amount={dailyAverage} style={tw`text-right`} />
+            <Amount amount={dailyAverage} />
           </View>
         )}
       </View>

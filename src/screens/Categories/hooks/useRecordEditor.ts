@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import { useConfirmDelete } from '../../../components/hooks/useConfirmDelete';
 import { useLedger } from '../../../components/hooks/useLedger';
 import { useWriteAction } from '../../../components/hooks/useWriteAction';
-import { useConfirm } from '../../../components/overlays/ConfirmProvider';
 import type { RecordFormSheetProps } from '../../../components/records/CategoryFormSheet';
 import type { RecordSheetProps } from '../../../components/records/CategorySheet';
 import type { NamedRecord } from '../../../domain/namedRecords';
@@ -26,7 +26,7 @@ export interface RecordEditor {
 /** The steps from a row to a deletion: its form, the choice of a target, and the confirmation. */
 export function useRecordEditor(kind: RecordKind): RecordEditor {
   const t = useTranslate();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const runWrite = useWriteAction();
   const { getCategory, getPaymentMethod } = useLedger();
   const [deleteCategory] = useDeleteCategoryMutation();
@@ -39,16 +39,14 @@ export function useRecordEditor(kind: RecordKind): RecordEditor {
     if (edited === null) return;
     const { id, name } = edited;
     const target = kind === 'category' ? getCategory(targetId) : getPaymentMethod(targetId);
-    const isConfirmed = await confirm({
+    const deleteRecord = kind === 'category' ? deleteCategory : deletePaymentMethod;
+    return confirmDelete({
       title: t('categories.deleteTitle', { name }),
       message: t(`categories.${kind}.moveMessage`, { targetName: target.name }),
       confirmLabel: t('categories.deleteConfirm'),
-      isDestructive: true,
+      deleteRecord: () => deleteRecord({ id, targetId }).unwrap(),
+      successMessage: { text: t('categories.deleted', { name }) },
     });
-    if (!isConfirmed) return;
-    const deleteRecord = kind === 'category' ? deleteCategory : deletePaymentMethod;
-    await deleteRecord({ id, targetId }).unwrap();
-    return { text: t('categories.deleted', { name }) };
   }
 
   const closeSheet = () => setVisibleSheet(null);
