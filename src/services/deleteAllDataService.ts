@@ -5,9 +5,10 @@ import { openDatabase } from '../database/openDatabase';
 import { deleteAllRows, purgeDeletedContent } from '../database/bulkWrites';
 import { AppError, toErrorDescriptor } from '../domain/appError';
 import { findCurrency } from '../domain/currencies';
+import { discardEntry } from './backup/archiveContext';
 import { clearSecureStorage } from './pinService';
 import type { ServiceContext } from './serviceContext';
-import { getReceiptDirectoryUri } from './storagePaths';
+import { getExportUri, getReceiptDirectoryUri } from './storagePaths';
 
 const UNREADABLE_DATABASE_KEYS = ['errors.databaseCorrupt', 'errors.databaseNewer'];
 
@@ -37,8 +38,10 @@ async function resetDatabase({ database, databaseFile }: ServiceContext): Promis
 async function deleteFiles({ databaseFile, fileStorage }: ServiceContext): Promise<void> {
   await databaseFile.deleteMovedFiles();
   await fileStorage.deleteEntry(getReceiptDirectoryUri(fileStorage));
+  await fileStorage.deleteEntry(getExportUri(fileStorage, ''));
+  // Pickers leave copies in the cache. The system's own entries there can refuse deletion.
   for (const name of await fileStorage.listEntryNames(fileStorage.getUri('cache', ''))) {
-    await fileStorage.deleteEntry(fileStorage.getUri('cache', name));
+    await discardEntry(fileStorage, fileStorage.getUri('cache', name));
   }
 }
 

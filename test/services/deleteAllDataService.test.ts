@@ -46,6 +46,18 @@ test.each([
   expect(await context.fileStorage.getFileSize(uri)).toBeNull();
 });
 
+test('deleteAllData completes when a cache entry of the system refuses deletion', async () => {
+  const context = await createTestContext();
+  const { fileStorage } = context;
+  const systemUri = fileStorage.getUri('cache', 'system');
+  await fileStorage.writeFile(systemUri, 'content');
+  const { deleteEntry } = fileStorage;
+  fileStorage.deleteEntry = (uri) =>
+    uri === systemUri ? Promise.reject(new Error('EPERM')) : deleteEntry(uri);
+
+  await expect(deleteAllData(context)).resolves.toBeUndefined();
+});
+
 test('deleteAllData removes the PIN and the sign-in token', async () => {
   const context = await createTestContext();
   await savePin(context, '2580');

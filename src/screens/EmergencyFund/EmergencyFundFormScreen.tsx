@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useFormField } from '../../components/forms/FieldFrame';
 import { FormLoader } from '../../components/forms/FormLoader';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { SuggestionChip } from '../../components/forms/SuggestionChip';
+import { SuggestionButton } from '../../components/forms/SuggestionButton';
 import { AmountField, TextField } from '../../components/forms/TextField';
 import { useConfirmDelete } from '../../components/hooks/useConfirmDelete';
 import { useAmountText, useMoney } from '../../components/hooks/useMoney';
@@ -34,10 +34,9 @@ function EssentialMonthlyField({ average }: { average: number }) {
         label={t('emergencyFund.form.essentialMonthly')}
         hint={t('emergencyFund.form.essentialHint')}
       />
-      {average > 0 && (
-        <SuggestionChip
+      {average > 0 && value !== averageText && (
+        <SuggestionButton
           label={t('emergencyFund.form.useAverage', { amount: money.format(average) })}
-          isSelected={value === averageText}
           onPress={() => setValue(averageText)}
         />
       )}

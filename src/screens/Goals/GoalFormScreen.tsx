@@ -3,7 +3,6 @@ import { object } from 'yup';
 
 import { ColorField, IconField } from '../../components/forms/AppearanceFields';
 import { DateField } from '../../components/forms/DateField';
-import { FieldRow } from '../../components/forms/FieldFrame';
 import { FormLoader } from '../../components/forms/FormLoader';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { AmountField, TextField } from '../../components/forms/TextField';
@@ -116,10 +115,8 @@ function GoalForm({ goal }: { goal?: Goal }) {
         label={t('common.name')}
         placeholder={t('goals.form.namePlaceholder')}
       />
-      <FieldRow>
-        <AmountField name="target" label={t('goals.form.target')} />
-        <AmountField name="saved" label={t('goals.form.saved')} />
-      </FieldRow>
+      <AmountField name="target" label={t('goals.form.target')} />
+      <AmountField name="saved" label={t('goals.form.saved')} />
       <DeadlineField />
       <IconField icons={GOAL_ICONS} />
       <ColorField />

@@ -58,6 +58,7 @@ export function FundProgressCard(props: { fund: EmergencyFund; progress: Emergen
         }
         label={t('emergencyFund.progress.saved')}
         amount={saved}
+        totalAmount={target}
         caption={t('emergencyFund.progress.ofTarget', { target: money.format(target) })}
         badge={<Badge label={t(`emergencyFund.status.${status}`)} tone={tone} icon={icon} />}
       />

@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { SuggestionChip } from '../../../components/forms/SuggestionChip';
+import { SuggestionButton } from '../../../components/forms/SuggestionButton';
 import { AmountField } from '../../../components/forms/TextField';
 import { useLedger } from '../../../components/hooks/useLedger';
 import { useAmountText } from '../../../components/hooks/useMoney';
@@ -47,7 +47,7 @@ export function InstallmentField() {
         onChangeText={() => setIsOverridden(true)}
       />
       {isInstallmentOverridden && !isSuggestionShown && suggestedAmount !== null && (
-        <SuggestionChip
+        <SuggestionButton
           label={t('loans.form.useSuggestion', {
             amount: moneyFormatter.format(suggestedAmount),
           })}

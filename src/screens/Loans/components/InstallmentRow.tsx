@@ -1,5 +1,6 @@
 import { Amount } from '../../../components/Amount';
 import { useDates } from '../../../components/hooks/useDates';
+import { useIsAmountWide } from '../../../components/hooks/useIsAmountWide';
 import { useMoney } from '../../../components/hooks/useMoney';
 import { IconTile } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
@@ -33,6 +34,7 @@ export function InstallmentRow({ detail, installment, isDetailed }: InstallmentR
   const { number } = installment;
   const status = getInstallmentStatus(detail, number, useToday());
   const { icon, fillColor, textColor } = STATUS_APPEARANCES[status];
+  const isBreakdownBelow = useIsAmountWide(detail.loan.installmentAmount);
 
   const splitText = t('loans.schedule.split', {
     principal: money.format(installment.principalAmount),
@@ -47,19 +49,27 @@ export function InstallmentRow({ detail, installment, isDetailed }: InstallmentR
       : t('loans.schedule.outstanding', { amount });
   }
 
+  const breakdownText = isDetailed ? `${splitText}\n${describeOutcome()}` : splitText;
   return (
     <ListRow
       title={formatShortDate(getInstallmentDate(detail.loan, number))}
-      subtitle={isDetailed ? `${splitText}\n${describeOutcome()}` : splitText}
+      subtitle={isBreakdownBelow ? undefined : breakdownText}
       isSubtitleMultiline
       leading={<IconTile name={icon} color={colors[fillColor]} />}
       trailing={
         <>
-          <Amount amount={installment.amount} maxWidthRatio={0.3} />
+          <Amount amount={installment.amount} />
           <Text variant="caption" color={textColor}>
             {t(`loans.schedule.status.${status}`, { number, total: detail.installmentCount })}
           </Text>
         </>
+      }
+      footer={
+        isBreakdownBelow && (
+          <Text variant="caption" color="textMuted">
+            {breakdownText}
+          </Text>
+        )
       }
     />
   );

@@ -5,12 +5,14 @@ import { Amount } from '../../../components/Amount';
 import { Badge } from '../../../components/Badge';
 import { ListCard } from '../../../components/Card';
 import { useDates } from '../../../components/hooks/useDates';
+import { useIsAmountWide } from '../../../components/hooks/useIsAmountWide';
 import { useLedger } from '../../../components/hooks/useLedger';
 import { useMoney } from '../../../components/hooks/useMoney';
 import { IconTile } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { CategoryTile } from '../../../components/records/CategoryTile';
+import { Stat } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
 import { getNextDueDate, type LoanSummary } from '../../../domain/loan';
 import { formatRate } from '../../../domain/loanForm';
@@ -52,25 +54,38 @@ export function OpenLoanCard({ summary }: LoanItemProps) {
   const navigation = useNavigation();
   const { getCategory } = useLedger();
   const { loan } = summary;
+  const isAmountBelow = useIsAmountWide(summary.outstandingAmount);
+  const termsText = t('loans.perMonthAtRate', {
+    amount: money.format(loan.installmentAmount),
+    rate: formatRate(loan.annualRatePercent, money.decimalSeparator),
+  });
   return (
     <ListCard>
       <ListRow
         title={loan.name}
-        subtitle={t('loans.perMonthAtRate', {
-          amount: money.format(loan.installmentAmount),
-          rate: formatRate(loan.annualRatePercent, money.decimalSeparator),
-        })}
+        subtitle={termsText}
         isSubtitleMultiline
         leading={<CategoryTile category={getCategory(loan.categoryId)} />}
         trailing={
+          !isAmountBelow && (
+            <>
+              <Amount amount={summary.outstandingAmount} />
+              <Text variant="caption" color="textMuted">
+                {t('loans.owed')}
+              </Text>
+            </>
+          )
+        }
+        footer={
           <>
-            <Amount amount={summary.outstandingAmount} />
-            <Text variant="caption" color="textMuted">
-              {t('loans.owed')}
-            </Text>
+            {isAmountBelow && (
+              <Stat label={t('loans.stillOwed')}>
+                <Amount amount={summary.outstandingAmount} variant="title" />
+              </Stat>
+            )}
+            <RepaymentProgress summary={summary} />
           </>
         }
-        footer={<RepaymentProgress summary={summary} />}
         style={tw`py-4`}
         onPress={() => navigation.navigate('LoanDetail', { loanId: loan.id })}
       />

@@ -68,6 +68,7 @@ export function LoanProgressCard({ summary }: SummaryProps) {
         ring={<RepaidRing summary={summary} />}
         label={t(isOpen ? 'loans.stillOwed' : 'loans.repaidInFull')}
         amount={isOpen ? summary.outstandingAmount : loan.principalAmount}
+        totalAmount={loan.principalAmount}
         caption={t(isOpen ? 'loans.ofPrincipalAtRate' : 'loans.installmentsAtRate', {
           amount: money.format(loan.principalAmount),
           count: summary.installmentCount,

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { DateField } from '../../../components/forms/DateField';
 import { useFormField } from '../../../components/forms/FieldFrame';
-import { SuggestionChip } from '../../../components/forms/SuggestionChip';
+import { SuggestionButton } from '../../../components/forms/SuggestionButton';
 import { TextField } from '../../../components/forms/TextField';
 import { useDates } from '../../../components/hooks/useDates';
 import type { LocalDate } from '../../../domain/dates';
@@ -44,7 +44,7 @@ export function PaidCountField() {
         inputMode="numeric"
       />
       {parseCount(value) < dueCount && (
-        <SuggestionChip
+        <SuggestionButton
           label={t('loans.form.useDueCount', { count: dueCount })}
           onPress={() => setValue(String(dueCount))}
         />

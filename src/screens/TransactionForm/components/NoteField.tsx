@@ -12,12 +12,12 @@ import { useAppTheme } from '../../../theme/appTheme';
 import type { TransactionFormValues } from '../formValues';
 import type { NoteSuggestions } from '../hooks/useNoteSuggestions';
 
-interface SuggestionChipsProps {
+interface SuggestionButtonsProps {
   suggestions: NoteSuggestion[];
   onSelect: (suggestion: NoteSuggestion) => void;
 }
 
-function SuggestionChips({ suggestions, onSelect }: SuggestionChipsProps) {
+function SuggestionButtons({ suggestions, onSelect }: SuggestionButtonsProps) {
   const t = useTranslate();
   const { tw } = useAppTheme();
   const { getCategory, getPaymentMethod } = useLedger();
@@ -75,7 +75,7 @@ export function NoteField({ suggestions }: { suggestions: NoteSuggestions }) {
         onSubmitEditing={() => suggestions.setIsActive(false)}
       />
       {errorMessage !== undefined && <FieldError message={errorMessage} />}
-      <SuggestionChips suggestions={suggestions.items} onSelect={applySuggestion} />
+      <SuggestionButtons suggestions={suggestions.items} onSelect={applySuggestion} />
     </>
   );
 }
