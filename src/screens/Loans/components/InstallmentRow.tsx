@@ -34,7 +34,7 @@ export function InstallmentRow({ detail, installment, isDetailed }: InstallmentR
   const { number } = installment;
   const status = getInstallmentStatus(detail, number, useToday());
   const { icon, fillColor, textColor } = STATUS_APPEARANCES[status];
-  const isBreakdownBelow = useIsAmountWide(detail.loan.installmentAmount);
+  const isBreakdownBelow = useIsAmountWide(detail.loan.principalAmount);
 
   const splitText = t('loans.schedule.split', {
     principal: money.format(installment.principalAmount),
