@@ -30,3 +30,13 @@ test('reports', async ({ app }) => {
   await app.captureScreenshots('reports-year');
   await printReport(app, 'reports-year');
 });
+
+test('reports with extreme values', async ({ app }) => {
+  await app.openApp({ data: 'extreme', currency: 'KWD' });
+  await app.openDrawerItem('Reports');
+  await app.page.getByTestId('report-savings').waitFor();
+  await printReport(app, 'reports-month-extreme');
+  await app.getByRole('tab', 'Year').click();
+  await app.page.getByText(/ in 2026$/).waitFor();
+  await printReport(app, 'reports-year-extreme');
+});

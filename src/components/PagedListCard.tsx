@@ -9,6 +9,8 @@ interface PagedListCardProps<Item> {
   /** Returns a row with a `key`. */
   renderItem: (item: Item) => ReactNode;
   pageSize?: number;
+  /** Items for which this is true are shown whichever page they belong to. */
+  isPinned?: (item: Item) => boolean;
 }
 
 /** A `ListCard` that mounts one page of rows at a time, for long lists inside a scrolling screen. */
@@ -16,10 +18,13 @@ export function PagedListCard<Item>({
   items,
   renderItem,
   pageSize = 20,
+  isPinned,
 }: PagedListCardProps<Item>) {
   const t = useTranslate();
   const [pageCount, setPageCount] = useState(1);
-  const visibleItems = items.slice(0, pageCount * pageSize);
+  const visibleItems = items.filter(
+    (item, index) => index < pageCount * pageSize || isPinned?.(item),
+  );
   return (
     <ListCard>
       {visibleItems.map(renderItem)}

@@ -1,9 +1,10 @@
-import { addDaysToDate, toInstant } from './dates';
+import { addDaysToDate, toInstant, type LocalDate } from './dates';
 import type { Due } from './due';
+import { MAX_REMINDER_DAYS } from './subscription';
 
 const REMINDER_HOUR = 9;
 /** iOS keeps only 64 scheduled notifications. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 
 export interface Reminder {
   /** Identifies the occurrence and its record: see `parseReminderId`. */
@@ -52,4 +53,11 @@ export function planReminders(dues: readonly Due[], now: Date): Reminder[] {
     .filter((reminder) => reminder !== null)
     .sort((first, second) => first.timeMs - second.timeMs)
     .slice(0, MAX_REMINDER_COUNT);
+}
+
+/** Whether `reminders`, planned from the dues up to `endDate`, precede those of every later due. */
+export function isPlanComplete(reminders: readonly Reminder[], endDate: LocalDate): boolean {
+  const lastReminder = reminders[MAX_REMINDER_COUNT - 1];
+  const cutoffTimeMs = toInstant(addDaysToDate(endDate, -MAX_REMINDER_DAYS)).getTime();
+  return lastReminder !== undefined && lastReminder.timeMs < cutoffTimeMs;
 }

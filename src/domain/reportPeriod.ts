@@ -16,6 +16,10 @@ export function getPeriodRange(period: ReportPeriod): DateRange {
     : getYearRange(getPeriodYear(period));
 }
 
+export function isSamePeriod(first: ReportPeriod, second: ReportPeriod): boolean {
+  return first.unit === second.unit && first.month === second.month;
+}
+
 export function getPreviousPeriod({ unit, month }: ReportPeriod): ReportPeriod {
   return { unit, month: addMonthsToMonth(month, unit === 'month' ? -1 : -12) };
 }

@@ -1,5 +1,6 @@
 import { countDaysBetween, type LocalDate } from './dates';
 import { calculateEquivalentTotals, getOccurrenceDate, type Schedule } from './schedule';
+import type { TransactionInput } from './transaction';
 import {
   assertValid,
   validateAmount,
@@ -76,6 +77,22 @@ export function calculateSubscriptionCost(
       .filter(({ isActive }) => isActive)
       .map(({ amount, cycle }) => ({ amount, frequency: cycle })),
   );
+}
+
+export function createSubscriptionExpense(
+  { id, name, categoryId, paymentMethodId }: Subscription,
+  amount: number,
+  date: LocalDate,
+): TransactionInput {
+  return {
+    type: 'expense',
+    amount,
+    date,
+    categoryId,
+    paymentMethodId,
+    note: name,
+    subscriptionId: id,
+  };
 }
 
 export function validatePaidDate(paidDate: LocalDate, today: LocalDate): ValidationResult {

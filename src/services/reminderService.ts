@@ -1,22 +1,29 @@
 import { Mutex } from 'async-mutex';
 
-import { LIMITS } from '../domain/limits';
-import { MAX_REMINDER_COUNT, planReminders, type Reminder } from '../domain/reminder';
+import { addMonthsToDate } from '../domain/dates';
+import { isPlanComplete, planReminders, type Reminder } from '../domain/reminder';
 import { translate } from '../i18n/i18n';
 import { listLoanDues } from './loanDueService';
 import { listSubscriptionDues } from './scheduleDueService';
-import type { RecordContext, ServiceContext } from './serviceContext';
+import { getToday, type RecordContext, type ServiceContext } from './serviceContext';
 
-// Overdue occurrences count toward the limit but yield no reminder, hence the margin.
-const DUE_QUERY = { endDate: LIMITS.maxDate, maxCountPerSource: MAX_REMINDER_COUNT * 2 };
+// Tried in turn, so that the work depends on MAX_REMINDER_COUNT rather than on the record count.
+// The longest is enough for a single yearly subscription.
+const HORIZON_MONTH_COUNTS = [3, 12, 72, 732];
 
 /** The reminders that follow from the stored subscriptions and loans at this moment. */
-export async function listReminders(context: RecordContext): Promise<Reminder[]> {
-  const dues = [
-    ...(await listSubscriptionDues(context.database, DUE_QUERY)),
-    ...(await listLoanDues(context.database, DUE_QUERY)),
-  ];
-  return planReminders(dues, context.clock.getNow());
+export async function listReminders({ database, clock }: RecordContext): Promise<Reminder[]> {
+  let reminders: Reminder[] = [];
+  for (const monthCount of HORIZON_MONTH_COUNTS) {
+    const endDate = addMonthsToDate(getToday(clock), monthCount);
+    const dues = [
+      ...(await listSubscriptionDues(database, { endDate })),
+      ...(await listLoanDues(database, { endDate })),
+    ];
+    reminders = planReminders(dues, clock.getNow());
+    if (isPlanComplete(reminders, endDate)) break;
+  }
+  return reminders;
 }
 
 /** Empty without the notification permission. */

@@ -45,7 +45,7 @@ export interface Report extends ReportQuery {
   savingsPercent: number | null;
   timeline: TimelinePoint[];
   majorTransactions: StoredTransaction[];
-  /** Those paid in the period or active now, the most paid first. */
+  /** Those paid in the period, and active ones that had begun by then. The most paid first. */
   subscriptions: (Subscription & { paidAmount: number })[];
   monthlySubscriptionCost: number;
   /** One for each month of the period that has a budget. */
@@ -79,10 +79,12 @@ async function loadMonthlyTimeline(
   }));
 }
 
-async function loadSubscriptionFigures(executor: SqlExecutor, range: DateRange) {
+async function loadSubscriptionFigures(executor: SqlExecutor, range: DateRange, today: LocalDate) {
   const subscriptions = await listSubscriptions(executor);
   const totals = await listSubscriptionTotals(executor, range);
   const paidAmounts = new Map(totals.map(({ id, amount }) => [id, amount]));
+  const isActiveInPeriod = ({ isActive, anchorDate }: Subscription) =>
+    isActive && (today <= range.endDate || anchorDate <= range.endDate);
   return {
     monthlySubscriptionCost: calculateSubscriptionCost(subscriptions).monthly,
     subscriptions: subscriptions
@@ -90,7 +92,7 @@ async function loadSubscriptionFigures(executor: SqlExecutor, range: DateRange) 
         ...subscription,
         paidAmount: paidAmounts.get(subscription.id) ?? 0,
       }))
-      .filter(({ isActive, paidAmount }) => isActive || paidAmount > 0)
+      .filter((subscription) => subscription.paidAmount > 0 || isActiveInPeriod(subscription))
       .sort((first, second) => second.paidAmount - first.paidAmount),
   };
 }
@@ -119,7 +121,7 @@ export async function loadReport(
     savingsPercent: calculatePercent(savings, income.total),
     timeline,
     majorTransactions: await listLargestExpenses(executor, range, MAJOR_TRANSACTION_COUNT),
-    ...(await loadSubscriptionFigures(executor, range)),
+    ...(await loadSubscriptionFigures(executor, range, today)),
     monthBudgets: budgets.map(({ month, totalLimit }) => ({
       month,
       ...calculateBudgetProgress(getSpentAmount(month), totalLimit),

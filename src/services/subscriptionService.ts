@@ -11,6 +11,7 @@ import type { LocalDate } from '../domain/dates';
 import { getOccurrenceAfter, skipPastOccurrences } from '../domain/schedule';
 import {
   assertValidSubscription,
+  createSubscriptionExpense,
   getSubscriptionSchedule,
   validatePaidDate,
   type Subscription,
@@ -127,21 +128,15 @@ export function markSubscriptionPaid(
     assertNextDueDate(stored, dueDate);
 
     const nextDueDate = getOccurrenceAfter(getSubscriptionSchedule(stored), dueDate);
-    await upsertSubscription(executor, { ...stored, nextDueDate, lastPaidDate: paidDate });
-    const transactions =
-      expenseAmount === null
-        ? []
-        : await addTransactions(context, executor, [
-            {
-              type: 'expense',
-              amount: expenseAmount,
-              categoryId: stored.categoryId,
-              paymentMethodId: stored.paymentMethodId,
-              date: paidDate,
-              note: stored.name,
-              subscriptionId,
-            },
-          ]);
+    // A payment that is entered late can precede one that is already recorded.
+    const lastPaidDate =
+      stored.lastPaidDate !== null && stored.lastPaidDate > paidDate
+        ? stored.lastPaidDate
+        : paidDate;
+    await upsertSubscription(executor, { ...stored, nextDueDate, lastPaidDate });
+    const expenses =
+      expenseAmount === null ? [] : [createSubscriptionExpense(stored, expenseAmount, paidDate)];
+    const transactions = await addTransactions(context, executor, expenses);
     return {
       subscriptionId,
       previousDates: { nextDueDate: dueDate, lastPaidDate: stored.lastPaidDate },

@@ -19,7 +19,7 @@ test.each([
     await pressButton('Confirm payment');
 
     expect(
-      screen.getByRole('button', { name: `Music, €10.99, Monthly, ${expectedDate}, Paid` }),
+      screen.getByRole('button', { name: `Music, €10.99, Monthly, Next ${expectedDate}, Paid` }),
     ).toBeOnTheScreen();
   },
 );

@@ -4,6 +4,7 @@ import { findBudget } from '../../src/database/budgetRepository';
 import { insertCategories } from '../../src/database/categoryRepository';
 import { saveTestBudget } from '../helpers/budgets';
 import { fillField, openDrawerItem, pressButton, renderApp } from '../helpers/renderApp';
+import { suspendReads } from '../helpers/suspendReads';
 import { failWrites, saveTransactions } from '../helpers/testContext';
 import { enterTransaction } from '../helpers/transactionForm';
 
@@ -102,6 +103,17 @@ describe('budget form', () => {
     ]);
   });
 
+  test('an invalid limit beyond the first page stays visible after the search is cleared', async () => {
+    await openNewBudgetForm(seedManyCategories);
+    await fillField('Search categories', 'custom 199');
+    await fillField('Custom 199 limit', '1.234');
+
+    await fillField('Search categories', '');
+    await pressButton('Save budget');
+
+    expect(screen.getByText('Use at most 2 decimals.')).toBeOnTheScreen();
+  });
+
   test('reopening the form shows the limit that was just saved', async () => {
     await openNewBudgetForm();
     await fillField('Monthly limit', '500');
@@ -161,6 +173,15 @@ describe('budgets screen', () => {
     await pressButton('Undo');
 
     expect(screen.getByText('€0.00 of €20.00')).toBeOnTheScreen();
+  });
+
+  test('a loading month shows neither the figures nor the actions of the previous one', async () => {
+    await suspendReads(await openBudgets(seedAprilAndMay));
+
+    await pressButton('Previous month');
+
+    expect(screen.queryByText('€0.00 of €20.00')).toBeNull();
+    expect(screen.queryByRole('button', { name: 'More options' })).toBeNull();
   });
 
   test('the screen returns to the current month after another drawer screen', async () => {

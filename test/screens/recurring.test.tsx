@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createArchiveBytes, createSeededContext } from '../helpers/backupFixtures';
 import {
   advanceTimers,
   fillField,
@@ -65,6 +66,19 @@ describe('processing', () => {
     await simulateEvent(() => context.appLifecycle.setState('active'));
 
     expect(await listAllTransactions(context)).toHaveLength(60);
+  });
+
+  test('runs after a restore', async () => {
+    const archiveBytes = await createArchiveBytes(await createSeededContext(saveTestRule));
+    const context = await renderApp({ now: '2026-07-02T08:00' });
+    await context.documentPicker.setNextDocument('backup.zip', archiveBytes);
+    await openDrawerItem('Data');
+
+    await pressButton('Restore from a file');
+    await pressButton('Restore');
+    await settleApp();
+
+    expect(await listTransactionDates(context)).toEqual(['2026-06-01', '2026-07-01']);
   });
 
   test('offers to continue past the cap', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openDrawerItem, pressButton, pressByRole, renderApp } from '../helpers/renderApp';
+import { suspendReads } from '../helpers/suspendReads';
 import { saveTransactions } from '../helpers/testContext';
 
 async function openReports() {
@@ -36,6 +37,24 @@ test('a month without transactions shows the empty state', async () => {
   await pressButton('Previous month');
 
   expect(screen.getByText('Nothing in April 2026')).toBeOnTheScreen();
+});
+
+test('a loading period hides the previous report', async () => {
+  await suspendReads(await openReports());
+
+  await pressButton('Previous month');
+
+  expect(screen.queryByTestId('report-savings')).toBeNull();
+});
+
+test('Export PDF does not share the previous report while another period loads', async () => {
+  const context = await openReports();
+  await suspendReads(context);
+  await pressButton('Previous month');
+
+  await pressButton('Export PDF');
+
+  expect(context.fileSharer.sharedFiles).toEqual([]);
 });
 
 test('Export PDF opens the share sheet', async () => {

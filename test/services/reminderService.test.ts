@@ -78,6 +78,29 @@ test('schedules the soonest 60 across subscriptions, including later cycles', as
   expect(notifications.at(-1).date).toEqual(new Date('2026-12-22T09:00'));
 });
 
+test('schedules 60 years of a yearly subscription', async () => {
+  await saveTestSubscription(context, { cycle: 'yearly', nextDueDate: '2026-06-01' });
+
+  expect((await rebuildReminders()).at(-1).date).toEqual(new Date('2085-05-29T09:00'));
+});
+
+test('schedules a subscription that has more than 120 overdue occurrences', async () => {
+  await saveTestSubscription(context, { cycle: 'weekly', nextDueDate: '2020-01-03' });
+
+  expect(await rebuildReminders()).toHaveLength(60);
+});
+
+test('includes an early reminder whose due date lies beyond the first horizon', async () => {
+  for (let index = 0; index < 60; index += 1) {
+    await saveTestSubscription(context, { nextDueDate: '2026-08-18', reminderDays: 0 });
+  }
+  await saveTestSubscription(context, { name: 'Gym', nextDueDate: '2026-08-19', reminderDays: 14 });
+
+  const [notification] = await rebuildReminders();
+
+  expect(notification.title).toBe('Gym is due in 14 days');
+});
+
 test('schedules nothing for a recurring rule', async () => {
   await saveTestRule(context);
 

@@ -1,14 +1,16 @@
 import Papa from 'papaparse';
 
 import { loadDataSet } from '../../dev/sampleData/seedDatabase';
-import { insertBudget } from '../../src/database/budgetRepository';
 import { createLedger } from '../../src/components/hooks/useLedger';
 import { createDateFormatter } from '../../src/domain/dateFormatter';
 import { loadAnalytics } from '../../src/services/analyticsService';
 import { loadLedgerMetadata } from '../../src/services/ledgerService';
 import { loadOverview } from '../../src/services/overviewService';
+import { listAxisAmounts } from '../../src/services/reportExport/reportCharts';
 import { shareReport } from '../../src/services/reportExport/shareReport';
 import { listComparisonRows, loadReport } from '../../src/services/reportService';
+import { saveTestBudget } from '../helpers/budgets';
+import { saveTestSubscription } from '../helpers/scheduleFixtures';
 import { createTestContext, saveTransactions, TODAY } from '../helpers/testContext';
 
 const APRIL = { unit: 'month', month: '2026-04' };
@@ -62,12 +64,7 @@ test('a running year is compared with the same span of the previous year', async
 
 test('a yearly report measures each budget against its own month', async () => {
   const context = await createReportContext();
-  await insertBudget(context.database, {
-    id: 'a',
-    month: '2026-03',
-    totalLimit: 4000,
-    categoryLimits: [],
-  });
+  await saveTestBudget(context, { month: '2026-03', totalLimit: 4000 });
 
   const { monthBudgets } = await loadPeriod(context, YEAR);
 
@@ -88,6 +85,13 @@ test('a subscription lists what was paid for it in the period', async () => {
   const { subscriptions } = await loadPeriod(context, APRIL);
 
   expect(subscriptions).toMatchObject([{ name: 'Gym', paidAmount: 2500 }]);
+});
+
+test('a past period omits a subscription that began after it', async () => {
+  const context = await createReportContext();
+  await saveTestSubscription(context, { nextDueDate: '2026-05-20' });
+
+  expect((await loadPeriod(context, APRIL)).subscriptions).toEqual([]);
 });
 
 test('the report’s figures equal those of Home and Analytics', async () => {
@@ -122,6 +126,28 @@ test('the PDF’s HTML escapes notes and names', async () => {
 
   expect(text).toContain('&#60;img src=x&#62; &#38; &#34;y&#34;');
   expect(text).not.toMatch(/<script|<img/);
+});
+
+test('the PDF shows a share that rounds to 0 as "<1%"', async () => {
+  const context = await createReportContext([{ date: '2026-04-02', amount: 1, categoryId: 'fun' }]);
+
+  expect((await exportReport(context, 'pdf')).text).toContain('>&#60;1%<');
+});
+
+test.each(['pdf', 'csv'])('the %s marks an exceeded budget', async (fileType) => {
+  const context = await createReportContext();
+  await saveTestBudget(context, { month: '2026-04', totalLimit: 2000 });
+
+  expect((await exportReport(context, fileType)).text).toContain('Over budget');
+});
+
+test.each([
+  [90_070, 2, [0, 20_000, 40_000, 60_000, 80_000, 100_000]],
+  [379_580, 2, [0, 100_000, 200_000, 300_000, 400_000]],
+  [1100, 0, [0, 500, 1000, 1500]],
+  [1, 3, [0, 1000]],
+])('listAxisAmounts(%i, %i) returns %j', (maxAmount, decimalCount, expectedAmounts) => {
+  expect(listAxisAmounts(maxAmount, decimalCount)).toEqual(expectedAmounts);
 });
 
 test('the CSV holds the summary as plain numbers', async () => {

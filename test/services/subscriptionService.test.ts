@@ -196,3 +196,14 @@ test('loadSubscriptionDetail totals the linked payments', async () => {
 
   expect(paymentTotals).toEqual({ paymentCount: 2, amount: 2398, firstDate: '2026-04-20' });
 });
+
+test('markSubscriptionPaid keeps lastPaidDate when paidDate precedes it', async () => {
+  const subscription = await saveTestSubscription(context, { nextDueDate: '2026-03-20' });
+  const { nextDueDate } = await payNextDue(subscription);
+
+  await payNextDue({ ...subscription, nextDueDate }, { paidDate: '2026-04-20' });
+
+  expect(await findSubscription(context.database, subscription.id)).toMatchObject({
+    lastPaidDate: TODAY,
+  });
+});

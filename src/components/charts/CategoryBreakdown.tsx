@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { listCategorySlices, MAX_SLICE_COUNT } from '../../domain/categorySlices';
 import type { DateRange } from '../../domain/dates';
 import type { TransactionType } from '../../domain/transaction';
+import { formatShare } from '../../i18n/formatShare';
 import { useTranslate } from '../../i18n/useTranslate';
 import type { Breakdown, CategoryShare } from '../../services/breakdownService';
 import { useAppTheme } from '../../theme/appTheme';
@@ -12,7 +13,6 @@ import { Amount } from '../Amount';
 import { Button } from '../Button';
 import { ListCard } from '../Card';
 import { useLedger } from '../hooks/useLedger';
-import { useShareText } from '../hooks/useShareText';
 import { ListRow } from '../ListRow';
 import { CategoryTile } from '../records/CategoryTile';
 import { SectionLabel } from '../SectionLabel';
@@ -34,12 +34,11 @@ function CategoryShareRow({
 }: BreakdownProps & { share: CategoryShare }) {
   const t = useTranslate();
   const navigation = useNavigation();
-  const formatShare = useShareText(breakdown.total);
   const category = useLedger().getCategory(share.id);
   return (
     <ListRow
       title={category.name}
-      subtitle={t(`common.shareOf.${type}`, { share: formatShare(share.amount) })}
+      subtitle={t(`common.shareOf.${type}`, { share: formatShare(share.amount, breakdown.total) })}
       leading={<CategoryTile category={category} />}
       trailing={
         <>

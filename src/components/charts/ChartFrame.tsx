@@ -9,17 +9,30 @@ interface ChartFrameProps {
   height: number;
   /** The chart's content in words, for screen readers. */
   summary: string;
-  /** Receives the horizontal position of a tap, from 0 to 1. */
+  /** The distance from each side of the frame to the plot. */
+  horizontalInset?: number;
+  /** Receives the horizontal position of a tap within the plot, from 0 to 1. */
   onTap: (positionRatio: number) => void;
   children: (width: number) => ReactNode;
 }
 
 /** Measures the available width, fades the chart in and reports taps. */
-export function ChartFrame({ height, summary, onTap, children }: ChartFrameProps) {
+export function ChartFrame({
+  height,
+  summary,
+  horizontalInset = 0,
+  onTap,
+  children,
+}: ChartFrameProps) {
   const { tw } = useAppTheme();
   // The initial estimate is the inner width of a full-width card, which avoids a second render.
   const [width, setWidth] = useState(useWindowDimensions().width - 4 * GUTTER - 2);
-  const reportTap = (event: GestureResponderEvent) => onTap(event.nativeEvent.locationX / width);
+
+  function reportTap({ nativeEvent }: GestureResponderEvent) {
+    const positionRatio = (nativeEvent.locationX - horizontalInset) / (width - 2 * horizontalInset);
+    onTap(Math.min(1, Math.max(0, positionRatio)));
+  }
+
   return (
     <View
       accessible

@@ -23,7 +23,7 @@ export interface ColumnGroup {
 interface ColumnChartProps {
   title: string;
   groups: readonly ColumnGroup[];
-  /** The colour of each series. */
+  /** The color of each series. */
   seriesColors: readonly string[];
 }
 

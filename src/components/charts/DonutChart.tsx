@@ -5,10 +5,10 @@ import { VictoryPie } from 'victory-native';
 
 import type { ChartSlice } from '../../domain/categorySlices';
 import { sumAmounts } from '../../domain/money';
+import { formatShare } from '../../i18n/formatShare';
 import { useAppTheme } from '../../theme/appTheme';
 import { FadeInView } from '../FadeInView';
 import { useMoney } from '../hooks/useMoney';
-import { useShareText } from '../hooks/useShareText';
 import { Text } from '../Text';
 
 const SIZE = 132;
@@ -24,7 +24,7 @@ function findSliceAt(slices: readonly ChartSlice[], turnRatio: number): ChartSli
 export function DonutChart({ title, slices }: { title: string; slices: readonly ChartSlice[] }) {
   const { tw } = useAppTheme();
   const money = useMoney();
-  const formatShare = useShareText(sumAmounts(slices, ({ amount }) => amount));
+  const total = sumAmounts(slices, ({ amount }) => amount);
   const [tappedId, setTappedId] = useState<string>();
   const selected = slices.find(({ id }) => id === tappedId) ?? slices[0];
   const summary = slices.map(({ label, amount }) => `${label} ${money.format(amount)}`).join(', ');
@@ -61,7 +61,7 @@ export function DonutChart({ title, slices }: { title: string; slices: readonly 
           {selected && (
             <View style={tw`absolute inset-0 px-7 items-center justify-center`}>
               <Text variant="title" maxFontSizeMultiplier={1.1}>
-                {formatShare(selected.amount)}
+                {formatShare(selected.amount, total)}
               </Text>
               <Text variant="micro" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.1}>
                 {selected.label}
@@ -78,7 +78,7 @@ export function DonutChart({ title, slices }: { title: string; slices: readonly 
               {label}
             </Text>
             <Text variant="caption" weight="medium" color="textMuted" style={tw`tabular-nums`}>
-              {formatShare(amount)}
+              {formatShare(amount, total)}
             </Text>
           </View>
         ))}

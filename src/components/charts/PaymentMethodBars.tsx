@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { formatShare } from '../../i18n/formatShare';
 import { useAppTheme } from '../../theme/appTheme';
 import { Amount } from '../Amount';
 import { Card } from '../Card';
 import { useLedger } from '../hooks/useLedger';
-import { useShareText } from '../hooks/useShareText';
 import { ProgressBar } from '../ProgressBar';
 import { SectionLabel } from '../SectionLabel';
 import { Text } from '../Text';
@@ -17,7 +17,6 @@ export function PaymentMethodBars({ title, type, period, breakdown }: BreakdownP
   const { tw, colors } = useAppTheme();
   const navigation = useNavigation();
   const { getPaymentMethod } = useLedger();
-  const formatShare = useShareText(breakdown.total);
   const largestAmount = breakdown.paymentMethods[0]?.amount ?? 0;
   return (
     <>
@@ -38,7 +37,7 @@ export function PaymentMethodBars({ title, type, period, breakdown }: BreakdownP
                 {getPaymentMethod(id).name}
               </Text>
               <Text variant="caption" color="textMuted" style={tw`grow`}>
-                {formatShare(amount)}
+                {formatShare(amount, breakdown.total)}
               </Text>
               <Amount amount={amount} variant="caption" />
             </View>

@@ -150,6 +150,7 @@ export function TrendChart({ title, points, height = 160, ...props }: TrendChart
     <ChartFrame
       height={height}
       summary={`${title}: ${summaryData.map(describePoint).join(', ')}`}
+      horizontalInset={PADDING.left}
       onTap={selectNearestPoint}
     >
       {renderPlot}

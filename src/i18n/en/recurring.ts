@@ -4,7 +4,7 @@ export const recurring = {
   emptyMessage: 'Set up pay, rent and bills once, and they are added for you on the day.',
   emptyAction: 'Add a recurring item',
   monthlyNet: 'Net in a typical month',
-  committedShare: '{{percent}}% of regular income goes on regular costs',
+  committedShare: '{{percent, number}}% of regular income goes on regular costs',
   comingIn: 'Coming in',
   goingOut: 'Going out',
   frequencies: { daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },

@@ -7,6 +7,7 @@ export const reports = {
   savingsRate: 'Savings rate',
   dailyAverage: 'Daily average spending',
   noValue: '—',
+  percent: '{{percent, number}}%',
   sections: {
     summary: 'Summary',
     comparison: 'Compared with {{period}}',
@@ -32,6 +33,7 @@ export const reports = {
     spent: 'Spent',
     remaining: 'Remaining',
     used: 'Used',
+    status: 'Status',
     cycle: 'Billed',
     price: 'Price',
     paid: 'Paid',

@@ -12,6 +12,7 @@ export const subscriptions = {
   sectionToPay: 'To pay',
   sectionLater: 'Later',
   sectionPaused: 'Paused',
+  nextDueOn: 'Next {{date}}',
   comingUp: 'Coming up',
   seeAllDues: 'See all payments coming up',
   statuses: {
@@ -84,7 +85,7 @@ export const subscriptions = {
   errors: {
     reminderDays: 'Enter a number of days from 0 to 14.',
     paidInFuture: 'Choose today or an earlier date.',
-    duesNotLoaded: 'Your coming payments didn’t load.',
+    duesNotLoaded: 'Your upcoming payments didn’t load.',
     dueDateChanged: 'The due date has changed in the meantime, so nothing was recorded.',
   },
 };

@@ -41,7 +41,8 @@ export function BudgetsScreen() {
   const t = useTranslate();
   const [month, setMonth] = useBudgetMonth();
   const query = useGetBudgetMonthQuery(month, useFocusedQueryOptions());
-  const { data } = query;
+  // While another month loads, `query.data` still holds the previous one.
+  const data = query.data?.month === month ? query.data : undefined;
   return (
     <ScrollScreen
       title={t('navigation.Budgets')}
@@ -55,7 +56,7 @@ export function BudgetsScreen() {
         )
       }
     >
-      <QueryContent query={query}>
+      <QueryContent query={{ ...query, data }}>
         {(budgetMonth) => <BudgetContent {...budgetMonth} />}
       </QueryContent>
     </ScrollScreen>

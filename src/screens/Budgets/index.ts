@@ -4,4 +4,4 @@ export { BudgetProgressRow } from './components/BudgetProgressRow';
 export { LimitedCategoryRow } from './components/CategorySections';
 export { HomeBudgetCard } from './HomeBudgetCard';
 export { SafeToSpendCard } from './SafeToSpendCard';
-export { useBudgetWarning } from './useBudgetWarning';
+export { useBudgetWarning } from './hooks/useBudgetWarning';

@@ -1,3 +1,3 @@
 export { RecurringFormScreen } from './RecurringFormScreen';
 export { RecurringScreen } from './RecurringScreen';
-export { useRecurringProcessing } from './useRecurringProcessing';
+export { useRecurringProcessing } from './hooks/useRecurringProcessing';

@@ -1,4 +1,4 @@
 export { ReminderBanner } from './ReminderBanner';
 export { ReminderOnboardingStep } from './ReminderOnboardingStep';
 export { ReminderSettingsRow } from './ReminderSettingsRow';
-export { useReminderSync } from './useReminderSync';
+export { useReminderSync } from './hooks/useReminderSync';

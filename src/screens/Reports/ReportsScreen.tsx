@@ -6,7 +6,7 @@ import { MonthStepper, YearStepper } from '../../components/PeriodStepper';
 import { QueryContent } from '../../components/QueryContent';
 import { ScrollScreen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { getPeriodYear, type ReportPeriod } from '../../domain/reportPeriod';
+import { getPeriodYear, isSamePeriod, type ReportPeriod } from '../../domain/reportPeriod';
 import { useTranslate } from '../../i18n/useTranslate';
 import { useToday } from '../../store/hooks';
 import { useGetReportQuery } from '../../store/reportApi';
@@ -21,6 +21,8 @@ export function ReportsScreen() {
   const [month, setMonth] = useSelectedMonth();
   const period = { unit, month };
   const query = useGetReportQuery({ period, today: useToday() }, useFocusedQueryOptions());
+  // While another period loads, `query.data` still holds the previous one.
+  const data = query.data && isSamePeriod(query.data.period, period) ? query.data : undefined;
   return (
     <ScrollScreen
       title={t('navigation.Reports')}
@@ -32,7 +34,7 @@ export function ReportsScreen() {
           onChange={setUnit}
         />
       }
-      footer={query.data && !query.isError && <ExportButtons report={query.data} />}
+      footer={!query.isError && <ExportButtons report={data} />}
     >
       {unit === 'month' ? (
         <MonthStepper month={month} onChange={setMonth} />
@@ -42,7 +44,9 @@ export function ReportsScreen() {
           onChange={(year) => setMonth(`${year}${month.slice(4)}`)}
         />
       )}
-      <QueryContent query={query}>{(report) => <ReportContent report={report} />}</QueryContent>
+      <QueryContent query={{ ...query, data }}>
+        {(report) => <ReportContent report={report} />}
+      </QueryContent>
     </ScrollScreen>
   );
 }

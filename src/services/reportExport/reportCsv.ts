@@ -1,5 +1,5 @@
 import { escapeFormula, formatCsv } from '../../domain/csv/csvWriter';
-import { formatDecimalAmount } from '../../domain/money';
+import { calculatePercent, formatDecimalAmount } from '../../domain/money';
 import { formatPeriod } from '../../domain/reportPeriod';
 import { translate as t } from '../../i18n/i18n';
 import type { Report } from '../reportService';
@@ -13,6 +13,8 @@ import {
 function formatCell(cell: ReportCell, decimalCount: number): string {
   if (cell.kind === 'text') return escapeFormula(cell.value);
   if (cell.kind === 'date') return cell.value;
+  if (cell.kind === 'status') return t(`budgets.status.${cell.value}`);
+  if (cell.kind === 'share') return `${calculatePercent(cell.value, cell.total)}%`;
   if (cell.value === null) return '';
   return cell.kind === 'amount' ? formatDecimalAmount(cell.value, decimalCount) : `${cell.value}%`;
 }

@@ -1,8 +1,8 @@
 import { listCategorySlices } from '../../domain/categorySlices';
 import { getDayOfMonth } from '../../domain/dates';
-import { calculatePercent } from '../../domain/money';
 import { formatPeriod } from '../../domain/reportPeriod';
 import type { TransactionType } from '../../domain/transaction';
+import { formatShare } from '../../i18n/formatShare';
 import { translate as t } from '../../i18n/i18n';
 import { renderLogoSvg } from '../../theme/logo';
 import { hasTransactions, type Report } from '../reportService';
@@ -28,24 +28,33 @@ function renderDot(color: string): string {
 function formatCell(cell: ReportCell, { moneyFormatter, dateFormatter }: ReportFormatting): string {
   if (cell.kind === 'text') return cell.value;
   if (cell.kind === 'date') return dateFormatter.formatDate(cell.value);
+  if (cell.kind === 'status') return t(`budgets.status.${cell.value}`);
+  if (cell.kind === 'share') return formatShare(cell.value, cell.total);
   if (cell.value === null) return t('reports.noValue');
   if (cell.kind === 'amount') return moneyFormatter.format(cell.value);
   const positiveSign = cell.kind === 'change' && cell.value > 0 ? '+' : '';
   return (
-    (cell.value < 0 ? '−' : positiveSign) + t('common.percent', { percent: Math.abs(cell.value) })
+    (cell.value < 0 ? '−' : positiveSign) + t('reports.percent', { percent: Math.abs(cell.value) })
   );
 }
 
 function getCellClass(cell: ReportCell | undefined): string {
-  return cell?.kind === 'text' || cell?.kind === 'date' ? cell.kind : 'number';
+  const kind = cell?.kind;
+  return kind === 'text' || kind === 'date' || kind === 'status' ? kind : 'number';
+}
+
+function renderCell(cell: ReportCell, formatting: ReportFormatting): string {
+  const text = escapeHtml(formatCell(cell, formatting));
+  const dot = cell.kind === 'text' && cell.color ? renderDot(cell.color) : '';
+  const content =
+    cell.kind === 'status' ? `<span class="badge ${cell.value}">${text}</span>` : text;
+  return `<td class="${getCellClass(cell)}">${dot}${content}</td>`;
 }
 
 function renderRows(rows: ReportCell[][], formatting: ReportFormatting): string {
-  const renderCell = (cell: ReportCell) => {
-    const dot = cell.kind === 'text' && cell.color ? renderDot(cell.color) : '';
-    return `<td class="${getCellClass(cell)}">${dot}${escapeHtml(formatCell(cell, formatting))}</td>`;
-  };
-  return rows.map((cells) => `<tr>${cells.map(renderCell).join('')}</tr>`).join('');
+  return rows
+    .map((cells) => `<tr>${cells.map((cell) => renderCell(cell, formatting)).join('')}</tr>`)
+    .join('');
 }
 
 function renderSection(title: string, content: string, isUnbroken = true): string {
@@ -74,8 +83,12 @@ function renderFigures(report: Report, formatting: ReportFormatting): string {
   return `<div class="figures">${figures.join('')}</div>`;
 }
 
-function renderTimeline({ period, timeline }: Report, formatting: ReportFormatting): string {
+function renderTimeline(
+  { period, timeline, expense }: Report,
+  formatting: ReportFormatting,
+): string {
   const isMonthly = period.unit === 'month';
+  if (isMonthly && expense.total === 0) return '';
   const types: TransactionType[] = isMonthly ? ['expense'] : ['income', 'expense'];
   const chart = renderColumnChart(
     timeline.map((point) => ({
@@ -84,7 +97,7 @@ function renderTimeline({ period, timeline }: Report, formatting: ReportFormatti
         : formatting.dateFormatter.formatMonth(point.key, 'short'),
       columns: types.map((type) => ({ amount: point[type], color: TYPE_COLORS[type] })),
     })),
-    (amount) => formatting.moneyFormatter.format(amount, { isRounded: true }),
+    formatting,
   );
   if (isMonthly) return renderSection(t('reports.sections.dailySpending'), chart);
   const legend = types.map(
@@ -105,7 +118,7 @@ function renderCategoryDonut({ expense }: Report, formatting: ReportFormatting):
   );
   const rows = slices.map(({ label, color, amount }): ReportCell[] => [
     { kind: 'text', value: label, color },
-    { kind: 'percent', value: calculatePercent(amount, expense.total) },
+    { kind: 'share', value: amount, total: expense.total },
   ]);
   return renderSection(
     t('analytics.expense.categories'),

@@ -33,6 +33,11 @@ export const REPORT_STYLES = `
   th, td { padding: 4.5pt 6pt; border-bottom: 0.5pt solid ${border}; vertical-align: top; }
   td.text { overflow-wrap: anywhere; min-width: 80pt; }
   td.date { white-space: nowrap; }
+  .status { text-align: right; }
+  .badge { padding: 1.5pt 5pt; border-radius: 5pt; font-size: 8pt; font-weight: 600; white-space: nowrap; }
+  .within { color: ${PRINT_COLORS.success}; background: ${PRINT_COLORS.successSoft}; }
+  .warning { color: ${PRINT_COLORS.warning}; background: ${PRINT_COLORS.warningSoft}; }
+  .exceeded { color: ${PRINT_COLORS.danger}; background: ${PRINT_COLORS.dangerSoft}; }
   .number { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
   .dot { display: inline-block; width: 6.5pt; height: 6.5pt; margin-right: 6pt; border-radius: 50%; }
   .empty { margin: 18pt 0 0; padding: 32pt; border: 1pt dashed ${border}; border-radius: 10pt;

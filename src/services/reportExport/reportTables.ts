@@ -1,8 +1,8 @@
-import type { BudgetProgress } from '../../domain/budget';
+import type { BudgetProgress, BudgetStatus } from '../../domain/budget';
 import type { Category } from '../../domain/category';
 import type { DateFormatter } from '../../domain/dateFormatter';
 import type { LocalDate } from '../../domain/dates';
-import { calculatePercent, type RecordCurrency } from '../../domain/money';
+import type { RecordCurrency } from '../../domain/money';
 import type { MoneyFormatter } from '../../domain/moneyFormatter';
 import type { PaymentMethod } from '../../domain/paymentMethod';
 import { formatPeriod, getPreviousPeriod } from '../../domain/reportPeriod';
@@ -10,7 +10,7 @@ import { translate as t } from '../../i18n/i18n';
 import type { Breakdown } from '../breakdownService';
 import { listComparisonRows, type Report } from '../reportService';
 
-/** What is needed to put a report into words. */
+/** The formatters and lookups that turn a report's values into text. */
 export interface ReportFormatting {
   currency: RecordCurrency;
   moneyFormatter: MoneyFormatter;
@@ -23,6 +23,8 @@ export interface ReportFormatting {
 export type ReportCell =
   | { kind: 'text'; value: string; color?: string }
   | { kind: 'date'; value: LocalDate }
+  | { kind: 'status'; value: BudgetStatus }
+  | { kind: 'share'; value: number; total: number }
   | { kind: 'amount' | 'percent' | 'change'; value: number | null };
 
 export interface ReportTable {
@@ -102,7 +104,7 @@ function buildCategoryTable(
     rows: breakdown.categories.map(({ id, amount, changePercent }) => [
       createCategoryCell(id, formatting),
       createAmountCell(amount),
-      createPercentCell(calculatePercent(amount, breakdown.total)),
+      { kind: 'share', value: amount, total: breakdown.total },
       { kind: 'change', value: changePercent },
     ]),
   };
@@ -124,12 +126,17 @@ function buildMajorTransactionTable(report: Report, formatting: ReportFormatting
 function buildBudgetTable(report: Report, formatting: ReportFormatting): ReportTable {
   const createRow = (
     nameCell: ReportCell,
-    { limit, spent, remaining, percent }: BudgetProgress,
-  ) => [nameCell, ...[limit, spent, remaining].map(createAmountCell), createPercentCell(percent)];
+    { limit, spent, remaining, percent, status }: BudgetProgress,
+  ): ReportCell[] => [
+    nameCell,
+    ...[limit, spent, remaining].map(createAmountCell),
+    createPercentCell(percent),
+    { kind: 'status', value: status },
+  ];
   return {
     title: t('reports.sections.budgets'),
-    columnNames: (['budget', 'limit', 'spent', 'remaining', 'used'] as const).map((name) =>
-      t(`reports.columns.${name}`),
+    columnNames: (['budget', 'limit', 'spent', 'remaining', 'used', 'status'] as const).map(
+      (name) => t(`reports.columns.${name}`),
     ),
     rows: [
       ...report.monthBudgets.map((budget) =>
@@ -167,7 +174,7 @@ function buildPaymentMethodTable({ expense }: Report, formatting: ReportFormatti
     rows: expense.paymentMethods.map(({ id, amount }) => [
       createTextCell(formatting.getPaymentMethod(id).name),
       createAmountCell(amount),
-      createPercentCell(calculatePercent(amount, expense.total)),
+      { kind: 'share', value: amount, total: expense.total },
     ]),
   };
 }

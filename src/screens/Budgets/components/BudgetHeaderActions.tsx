@@ -1,7 +1,5 @@
-import { useState } from 'react';
-
 import { IconButton } from '../../../components/Button';
-import { MenuSheet, type MenuItem } from '../../../components/overlays/MenuSheet';
+import { MenuButton } from '../../../components/overlays/MenuButton';
 import type { Budget } from '../../../domain/budget';
 import { useTranslate } from '../../../i18n/useTranslate';
 import { useBudgetActions } from '../hooks/useBudgetActions';
@@ -13,21 +11,7 @@ interface BudgetHeaderActionsProps {
 
 export function BudgetHeaderActions({ budget, hasPreviousBudget }: BudgetHeaderActionsProps) {
   const t = useTranslate();
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { monthNames, ...actions } = useBudgetActions(budget.month, budget);
-
-  const copyItem: MenuItem = {
-    label: t('budgets.copy.action'),
-    description: t('budgets.copy.description', monthNames),
-    icon: 'copy-outline',
-    onPress: actions.copyLastMonth,
-  };
-  const deleteItem: MenuItem = {
-    label: t('budgets.delete.action'),
-    icon: 'trash-outline',
-    isDestructive: true,
-    onPress: actions.removeBudget,
-  };
 
   return (
     <>
@@ -37,17 +21,22 @@ export function BudgetHeaderActions({ budget, hasPreviousBudget }: BudgetHeaderA
         label={t('budgets.editBudget')}
         onPress={actions.openForm}
       />
-      <IconButton
-        icon="ellipsis-horizontal"
-        size={22}
-        label={t('common.moreOptions')}
-        onPress={() => setIsMenuVisible(true)}
-      />
-      <MenuSheet
-        isVisible={isMenuVisible}
+      <MenuButton
         title={t('budgets.monthBudget', monthNames)}
-        items={hasPreviousBudget ? [copyItem, deleteItem] : [deleteItem]}
-        onClose={() => setIsMenuVisible(false)}
+        items={[
+          hasPreviousBudget && {
+            label: t('budgets.copy.action'),
+            description: t('budgets.copy.description', monthNames),
+            icon: 'copy-outline',
+            onPress: actions.copyLastMonth,
+          },
+          {
+            label: t('budgets.delete.action'),
+            icon: 'trash-outline',
+            isDestructive: true,
+            onPress: actions.removeBudget,
+          },
+        ]}
       />
     </>
   );

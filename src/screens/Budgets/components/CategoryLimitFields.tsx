@@ -25,6 +25,8 @@ export function CategoryLimitFields({ options }: { options: LimitOption[] }) {
   const { decimalCount, formatAmountText } = useAmountText();
   const { values, submitCount, setFieldValue } = useFormikContext<BudgetFormValues>();
   const [searchText, setSearchText] = useState('');
+  // Rows edited in search results stay visible after the search is cleared, with their errors.
+  const [editedIndexes, setEditedIndexes] = useState<ReadonlySet<number>>(new Set());
   const getLimitText = ({ index }: LimitOption) => values.limitTexts[index] ?? '';
 
   const matchingOptions = useMemo(() => {
@@ -38,7 +40,10 @@ export function CategoryLimitFields({ options }: { options: LimitOption[] }) {
   );
 
   const setLimitText = useCallback(
-    (index: number, text: string) => void setFieldValue(`limitTexts.${index}`, text),
+    (index: number, text: string) => {
+      setEditedIndexes((indexes) => new Set(indexes).add(index));
+      void setFieldValue(`limitTexts.${index}`, text);
+    },
     [setFieldValue],
   );
 
@@ -74,6 +79,7 @@ export function CategoryLimitFields({ options }: { options: LimitOption[] }) {
         <PagedListCard
           items={listedOptions}
           pageSize={PAGE_SIZE}
+          isPinned={({ index }) => editedIndexes.has(index)}
           renderItem={(option) => (
             <CategoryLimitRow
               key={option.category.id}

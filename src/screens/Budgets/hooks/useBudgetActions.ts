@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useConfirmDelete } from '../../../components/hooks/useConfirmDelete';
 import { useDates } from '../../../components/hooks/useDates';
 import { useWriteAction } from '../../../components/hooks/useWriteAction';
 import { useConfirm } from '../../../components/overlays/ConfirmProvider';
@@ -17,6 +18,7 @@ export function useBudgetActions(month: Month, budget: Budget | null) {
   const t = useTranslate();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const runWrite = useWriteAction();
   const { formatMonth } = useDates();
   const [saveBudget] = useSaveBudgetMutation();
@@ -44,16 +46,13 @@ export function useBudgetActions(month: Month, budget: Budget | null) {
     return { text: t('budgets.copy.done', monthNames), undo };
   }
 
-  async function confirmAndDelete() {
-    const isConfirmed = await confirm({
+  function confirmAndDelete() {
+    return confirmDelete({
       title: t('budgets.delete.confirmTitle', monthNames),
       message: t('budgets.delete.confirmMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      deleteRecord: () => deleteBudget(month).unwrap(),
+      successMessage: { text: t('budgets.delete.done'), undo },
     });
-    if (!isConfirmed) return false;
-    await deleteBudget(month).unwrap();
-    return { text: t('budgets.delete.done'), undo };
   }
 
   return {

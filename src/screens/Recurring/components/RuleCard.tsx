@@ -26,10 +26,12 @@ function useRunStatus(rule: RecurringRule): { text: string; icon: IconName; colo
   const t = useTranslate();
   const today = useToday();
   const { formatDay, formatShortDate } = useDates();
-  if (hasRuleEnded(rule))
+  if (hasRuleEnded(rule)) {
     return { text: t('recurring.ended'), icon: 'flag-outline', color: 'textMuted' };
-  if (!rule.isActive)
+  }
+  if (!rule.isActive) {
     return { text: t('recurring.paused'), icon: 'pause-circle-outline', color: 'textMuted' };
+  }
   if (rule.nextRunDate <= today) {
     const text = t('recurring.waitingSince', { date: formatShortDate(rule.nextRunDate) });
     return { text, icon: 'time-outline', color: 'warning' };

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Banner } from '../../../components/Banner';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { useConfirm } from '../../../components/overlays/ConfirmProvider';
+import { useConfirmDelete } from '../../../components/hooks/useConfirmDelete';
 import {
   applyRuleInput,
   countBackfillDates,
@@ -40,7 +40,7 @@ function EditScopeBanner({ recurringId }: { recurringId: string }) {
 export function RuleForm({ rule }: { rule: RecurringRule | null }) {
   const t = useTranslate();
   const today = useToday();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const getRuleName = useRuleName();
   const getRunNotice = useRunNotice();
   const { toInput, ...formOptions } = useRuleFormModel(rule);
@@ -62,16 +62,13 @@ export function RuleForm({ rule }: { rule: RecurringRule | null }) {
     return getRunNotice({ runs: [run], failures: [] }) || { text: t('recurring.form.saved') };
   }
 
-  async function confirmAndDelete(storedRule: RecurringRule) {
-    const isConfirmed = await confirm({
+  function confirmAndDelete(storedRule: RecurringRule) {
+    return confirmDelete({
       title: t('recurring.form.deleteTitle', { name: getRuleName(storedRule) }),
       message: t('recurring.form.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      deleteRecord: () => deleteRule(storedRule.id).unwrap(),
+      successMessage: { text: t('recurring.form.deleted') },
     });
-    if (!isConfirmed) return false;
-    await deleteRule(storedRule.id).unwrap();
-    return { text: t('recurring.form.deleted') };
   }
 
   return (

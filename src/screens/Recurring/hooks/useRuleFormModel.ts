@@ -43,7 +43,7 @@ export function useRuleFormModel(rule: RecurringRule | null) {
   const resolveNextRunDate = (date: LocalDate) =>
     rule && date === initialValues.nextRunDate ? rule.nextRunDate : date;
 
-  /** An invalid amount, which only the date preview can meet, becomes 0. */
+  /** An invalid `amountText` becomes 0. Only the date preview passes unvalidated values. */
   function toInput({
     amountText,
     nextRunDate,

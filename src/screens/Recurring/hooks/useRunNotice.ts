@@ -6,7 +6,7 @@ import { useRuleName } from './useRuleName';
 
 const MAX_NAME_COUNT = 2;
 
-/** Returns a function that describes what was added, or gives false when nothing happened. */
+/** Returns a function that describes what was added, or returns false when nothing happened. */
 export function useRunNotice(): (result: ProcessingResult) => SnackbarMessage | false {
   const t = useTranslate();
   const getRuleName = useRuleName();

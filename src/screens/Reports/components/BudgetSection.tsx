@@ -1,5 +1,5 @@
-import { ListCard } from '../../../components/Card';
 import { useDates } from '../../../components/hooks/useDates';
+import { PagedListCard } from '../../../components/PagedListCard';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { useTranslate } from '../../../i18n/useTranslate';
 import type { Report } from '../../../services/reportService';
@@ -16,18 +16,24 @@ export function BudgetSection({
   return (
     <>
       <SectionLabel title={t('reports.sections.budgets')} />
-      <ListCard>
-        {monthBudgets.map((progress) => (
-          <BudgetProgressRow
-            key={progress.month}
-            title={formatMonth(progress.month)}
-            progress={progress}
-          />
-        ))}
-        {categoryBudgets.map((progress) => (
-          <LimitedCategoryRow key={progress.categoryId} month={period.month} progress={progress} />
-        ))}
-      </ListCard>
+      <PagedListCard
+        items={[...monthBudgets, ...categoryBudgets]}
+        renderItem={(progress) =>
+          'month' in progress ? (
+            <BudgetProgressRow
+              key={progress.month}
+              title={formatMonth(progress.month)}
+              progress={progress}
+            />
+          ) : (
+            <LimitedCategoryRow
+              key={progress.categoryId}
+              month={period.month}
+              progress={progress}
+            />
+          )
+        }
+      />
     </>
   );
 }

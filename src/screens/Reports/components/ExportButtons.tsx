@@ -11,7 +11,8 @@ import type { Report } from '../../../services/reportService';
 import { useServiceContext } from '../../../store/hooks';
 import { useAppTheme } from '../../../theme/appTheme';
 
-export function ExportButtons({ report }: { report: Report }) {
+/** A press is ignored while `report` is loading, which is too brief for a disabled look. */
+export function ExportButtons({ report }: { report: Report | undefined }) {
   const t = useTranslate();
   const { tw } = useAppTheme();
   const context = useServiceContext();
@@ -20,6 +21,7 @@ export function ExportButtons({ report }: { report: Report }) {
   const [pendingFileType, setPendingFileType] = useState<ReportFileType | null>(null);
 
   function exportReport(fileType: ReportFileType) {
+    if (report === undefined) return;
     void runWrite(() => {
       setPendingFileType(fileType);
       return shareReport(context, fileType, report, formatting).finally(() =>

@@ -1,22 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Amount } from '../../../components/Amount';
-import { ListCard } from '../../../components/Card';
-import { useLedger } from '../../../components/hooks/useLedger';
 import { useMoney } from '../../../components/hooks/useMoney';
 import { ListRow } from '../../../components/ListRow';
-import { CategoryTile } from '../../../components/records/CategoryTile';
+import { PagedListCard } from '../../../components/PagedListCard';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Text } from '../../../components/Text';
 import { sumAmounts } from '../../../domain/money';
 import { useTranslate } from '../../../i18n/useTranslate';
 import type { Report } from '../../../services/reportService';
+import { SubscriptionTile } from '../../Subscriptions';
 
 export function SubscriptionSection({ report: { subscriptions } }: { report: Report }) {
   const t = useTranslate();
   const money = useMoney();
   const navigation = useNavigation();
-  const { getCategory } = useLedger();
   if (subscriptions.length === 0) return null;
   const totalPaid = sumAmounts(subscriptions, ({ paidAmount }) => paidAmount);
   return (
@@ -29,14 +27,15 @@ export function SubscriptionSection({ report: { subscriptions } }: { report: Rep
           </Text>
         }
       />
-      <ListCard>
-        {subscriptions.map(({ id, name, cycle, amount, paidAmount, categoryId }) => (
+      <PagedListCard
+        items={subscriptions}
+        renderItem={({ id, name, cycle, amount, paidAmount, categoryId }) => (
           <ListRow
             key={id}
             title={name}
             subtitle={`${money.format(amount)} · ${t(`subscriptions.cycles.${cycle}`)}`}
             isSubtitleMultiline
-            leading={<CategoryTile category={getCategory(categoryId)} />}
+            leading={<SubscriptionTile subscription={{ name, categoryId }} />}
             trailing={
               paidAmount > 0 ? (
                 <Amount amount={paidAmount} />
@@ -48,8 +47,8 @@ export function SubscriptionSection({ report: { subscriptions } }: { report: Rep
             }
             onPress={() => navigation.navigate('SubscriptionDetail', { subscriptionId: id })}
           />
-        ))}
-      </ListCard>
+        )}
+      />
     </>
   );
 }

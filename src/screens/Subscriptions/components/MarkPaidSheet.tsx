@@ -14,6 +14,7 @@ import { ListRow } from '../../../components/ListRow';
 import { createAmountSchema, createTextSchema } from '../../../domain/fieldSchemas';
 import { getOccurrenceAfter } from '../../../domain/schedule';
 import {
+  createSubscriptionExpense,
   getSubscriptionSchedule,
   validatePaidDate,
   type Subscription,
@@ -24,6 +25,7 @@ import {
   useMarkSubscriptionPaidMutation,
   useUndoSubscriptionPaymentMutation,
 } from '../../../store/subscriptionApi';
+import { useBudgetWarning } from '../../Budgets';
 import { SubscriptionTile } from './SubscriptionTile';
 
 interface PaymentValues {
@@ -78,19 +80,30 @@ export function MarkPaidSheet({ subscription, ...sheetProps }: MarkPaidSheetProp
   const today = useToday();
   const { formatShortDate } = useDates();
   const { decimalCount, formatAmountText, parseAmountText } = useAmountText();
+  const getBudgetWarning = useBudgetWarning();
   const [markPaid] = useMarkSubscriptionPaidMutation();
   const [undoPayment] = useUndoSubscriptionPaymentMutation();
 
   async function savePayment({ paidDate, shouldCreateExpense, amountText }: PaymentValues) {
+    const expenseAmount = shouldCreateExpense ? parseAmountText(amountText) : null;
     const payment = await markPaid({
       subscriptionId: subscription.id,
       dueDate: subscription.nextDueDate,
       paidDate,
-      expenseAmount: shouldCreateExpense ? parseAmountText(amountText) : null,
+      expenseAmount,
     }).unwrap();
     const date = formatShortDate(payment.nextDueDate);
+    const doneText = t('subscriptions.payment.done', { name: subscription.name, date });
+    const warningText =
+      expenseAmount === null
+        ? null
+        : await getBudgetWarning(
+            createSubscriptionExpense(subscription, expenseAmount, paidDate),
+            null,
+          );
     return {
-      text: t('subscriptions.payment.done', { name: subscription.name, date }),
+      text: warningText === null ? doneText : `${doneText} ${warningText}`,
+      isWarning: warningText !== null,
       undo: () => undoPayment(payment).unwrap(),
     };
   }

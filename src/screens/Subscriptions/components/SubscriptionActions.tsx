@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { IconButton } from '../../../components/Button';
+import { useConfirmDelete } from '../../../components/hooks/useConfirmDelete';
 import { useWriteAction } from '../../../components/hooks/useWriteAction';
-import { useConfirm } from '../../../components/overlays/ConfirmProvider';
-import { MenuSheet } from '../../../components/overlays/MenuSheet';
+import { MenuButton } from '../../../components/overlays/MenuButton';
 import type { Subscription } from '../../../domain/subscription';
 import { useTranslate } from '../../../i18n/useTranslate';
 import { useDeleteSubscriptionMutation } from '../../../store/subscriptionApi';
@@ -14,25 +13,21 @@ import { useSetSubscriptionActive } from '../hooks/useSetSubscriptionActive';
 export function SubscriptionActions({ subscription }: { subscription: Subscription }) {
   const t = useTranslate();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const runWrite = useWriteAction();
   const setActive = useSetSubscriptionActive();
   const [deleteSubscription] = useDeleteSubscriptionMutation();
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { id, name, isActive } = subscription;
   const toggleName = isActive ? 'pause' : 'resume';
 
-  async function confirmAndDelete() {
-    const isConfirmed = await confirm({
+  function confirmAndDelete() {
+    return confirmDelete({
       title: t('subscriptions.actions.deleteTitle', { name }),
       message: t('subscriptions.actions.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      deleteRecord: () => deleteSubscription(id).unwrap(),
+      onDeleted: () => navigation.goBack(),
+      successMessage: { text: t('subscriptions.actions.deleted') },
     });
-    if (!isConfirmed) return false;
-    await deleteSubscription(id).unwrap();
-    navigation.goBack();
-    return { text: t('subscriptions.actions.deleted') };
   }
 
   return (
@@ -43,15 +38,8 @@ export function SubscriptionActions({ subscription }: { subscription: Subscripti
         label={t('common.edit')}
         onPress={() => navigation.navigate('SubscriptionForm', { subscriptionId: id })}
       />
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common.moreOptions')}
-        onPress={() => setIsMenuVisible(true)}
-      />
-      <MenuSheet
-        isVisible={isMenuVisible}
+      <MenuButton
         title={name}
-        onClose={() => setIsMenuVisible(false)}
         items={[
           {
             label: t(`subscriptions.actions.${toggleName}`),

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { Card, ListCard } from '../../../components/Card';
+import { Card } from '../../../components/Card';
+import { PagedListCard } from '../../../components/PagedListCard';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Text } from '../../../components/Text';
 import {
@@ -24,11 +25,10 @@ function RowSection({ title, items }: { title: string; items: ListItem[] }) {
   return (
     <>
       <SectionLabel title={title} />
-      <ListCard>
-        {items.map((item) => (
-          <SubscriptionRow key={item.subscription.id} {...item} />
-        ))}
-      </ListCard>
+      <PagedListCard
+        items={items}
+        renderItem={(item) => <SubscriptionRow key={item.subscription.id} {...item} />}
+      />
     </>
   );
 }

@@ -27,7 +27,9 @@ export function SubscriptionRow({ subscription, status }: SubscriptionRowProps) 
   const { formatShortDate } = useDates();
   const { id, name, amount, cycle, nextDueDate, isActive } = subscription;
   const details = [t(`subscriptions.cycles.${cycle}`)];
-  if (isActive) details.push(formatShortDate(nextDueDate));
+  const date = formatShortDate(nextDueDate);
+  // Beside the "Paid" badge, a bare date would read as the date of the payment.
+  if (isActive) details.push(status === 'paid' ? t('subscriptions.nextDueOn', { date }) : date);
   return (
     <ListRow
       aria-label={[
@@ -39,6 +41,7 @@ export function SubscriptionRow({ subscription, status }: SubscriptionRowProps) 
       title={name}
       titleColor={isActive ? 'text' : 'textMuted'}
       subtitle={details.join(' · ')}
+      isSubtitleMultiline
       leading={<SubscriptionTile subscription={subscription} />}
       trailing={
         <>

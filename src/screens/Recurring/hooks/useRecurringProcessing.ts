@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { useAppResume } from '../../components/hooks/useAppResume';
-import { useSnackbar, type SnackbarMessage } from '../../components/overlays/SnackbarProvider';
-import { getToday } from '../../services/serviceContext';
-import { useAppSelector, useServiceContext, useToday } from '../../store/hooks';
-import { useProcessRecurringRulesMutation } from '../../store/recurringApi';
-import { useRunNotice } from './hooks/useRunNotice';
+import { useAppResume } from '../../../components/hooks/useAppResume';
+import { useSnackbar, type SnackbarMessage } from '../../../components/overlays/SnackbarProvider';
+import { getToday } from '../../../services/serviceContext';
+import { useAppSelector, useServiceContext, useToday } from '../../../store/hooks';
+import { useProcessRecurringRulesMutation } from '../../../store/recurringApi';
+import { useRunNotice } from './useRunNotice';
 
 /** Returns a function that shows a notice, after the unlock if the app is locked. */
 function useUnlockedNotice(): (notice: SnackbarMessage) => void {
@@ -21,9 +21,10 @@ function useUnlockedNotice(): (notice: SnackbarMessage) => void {
   return setNotice;
 }
 
-/** Adds the due recurring transactions on open, on resume and at midnight, and says what it added. */
+/** Adds and announces the due transactions on open, on resume, at midnight and after a restore. */
 export function useRecurringProcessing(): void {
   const today = useToday();
+  const restoreCount = useAppSelector((state) => state.session.restoreCount);
   const { clock } = useServiceContext();
   const snackbar = useSnackbar();
   const getRunNotice = useRunNotice();
@@ -39,8 +40,8 @@ export function useRecurringProcessing(): void {
     }
   }
 
-  const handleNewDay = useEffectEvent(processAndAnnounce);
-  useEffect(() => void handleNewDay(), [today]);
+  const startRun = useEffectEvent(processAndAnnounce);
+  useEffect(() => void startRun(), [today, restoreCount]);
   // A resume on a later day changes `today`, which starts the run.
   useAppResume(() => {
     if (getToday(clock) === today) void processAndAnnounce();

@@ -1,11 +1,11 @@
-import { useDates } from '../../components/hooks/useDates';
-import { useLedger } from '../../components/hooks/useLedger';
-import { useMoney } from '../../components/hooks/useMoney';
-import { getMonth, type Month } from '../../domain/dates';
-import type { TransactionInput } from '../../domain/transaction';
-import { useTranslate } from '../../i18n/useTranslate';
-import { listBudgetCrossings, type BudgetCrossing } from '../../services/budgetProgressService';
-import { useServiceContext } from '../../store/hooks';
+import { useDates } from '../../../components/hooks/useDates';
+import { useLedger } from '../../../components/hooks/useLedger';
+import { useMoney } from '../../../components/hooks/useMoney';
+import { getMonth, type Month } from '../../../domain/dates';
+import type { TransactionInput } from '../../../domain/transaction';
+import { useTranslate } from '../../../i18n/useTranslate';
+import { listBudgetCrossings, type BudgetCrossing } from '../../../services/budgetProgressService';
+import { useServiceContext } from '../../../store/hooks';
 
 /**
  * Returns a function to call after a save. It resolves with the text to show when the save took a

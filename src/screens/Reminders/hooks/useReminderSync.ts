@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
-import { useAppResume } from '../../components/hooks/useAppResume';
-import type { Reminder } from '../../domain/reminder';
-import { createReminderSynchronizer } from '../../services/reminderService';
-import { baseApi } from '../../store/baseApi';
-import { useAppDispatch, usePreference, useServiceContext } from '../../store/hooks';
-import { useListRemindersQuery } from '../../store/reminderApi';
-import { useReminderTaps } from './hooks/useReminderTaps';
+import { useAppResume } from '../../../components/hooks/useAppResume';
+import type { Reminder } from '../../../domain/reminder';
+import { createReminderSynchronizer } from '../../../services/reminderService';
+import { baseApi } from '../../../store/baseApi';
+import { useAppDispatch, usePreference, useServiceContext } from '../../../store/hooks';
+import { useListRemindersQuery } from '../../../store/reminderApi';
+import { useReminderTaps } from './useReminderTaps';
 
 const NO_REMINDERS: Reminder[] = [];
 
