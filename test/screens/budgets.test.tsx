@@ -4,7 +4,7 @@ import { findBudget } from '../../src/database/budgetRepository';
 import { insertCategories } from '../../src/database/categoryRepository';
 import { saveTestBudget } from '../helpers/budgets';
 import { fillField, openDrawerItem, pressButton, renderApp } from '../helpers/renderApp';
-import { suspendReads } from '../helpers/suspendReads';
+import { openScreenAndSuspendReads } from '../helpers/suspendReads';
 import { failWrites, saveTransactions } from '../helpers/testContext';
 import { enterTransaction } from '../helpers/transactionForm';
 
@@ -176,7 +176,7 @@ describe('budgets screen', () => {
   });
 
   test('a loading month shows neither the figures nor the actions of the previous one', async () => {
-    await suspendReads(await openBudgets(seedAprilAndMay));
+    await openScreenAndSuspendReads('Budgets', seedAprilAndMay);
 
     await pressButton('Previous month');
 

@@ -1,18 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
 import { openDrawerItem, pressButton, pressByRole, renderApp } from '../helpers/renderApp';
-import { suspendReads } from '../helpers/suspendReads';
+import { openScreenAndSuspendReads } from '../helpers/suspendReads';
 import { saveTransactions } from '../helpers/testContext';
 
+function seedTransactions(context) {
+  return saveTransactions(context, [
+    { type: 'income', amount: 100_000 },
+    { amount: 25_000 },
+    { amount: 5000, date: '2026-01-10' },
+  ]);
+}
+
 async function openReports() {
-  const context = await renderApp({
-    seed: (context) =>
-      saveTransactions(context, [
-        { type: 'income', amount: 100_000 },
-        { amount: 25_000 },
-        { amount: 5000, date: '2026-01-10' },
-      ]),
-  });
+  const context = await renderApp({ seed: seedTransactions });
   await openDrawerItem('Reports');
   return context;
 }
@@ -40,7 +41,7 @@ test('a month without transactions shows the empty state', async () => {
 });
 
 test('a loading period hides the previous report', async () => {
-  await suspendReads(await openReports());
+  await openScreenAndSuspendReads('Reports', seedTransactions);
 
   await pressButton('Previous month');
 
@@ -48,8 +49,7 @@ test('a loading period hides the previous report', async () => {
 });
 
 test('Export PDF does not share the previous report while another period loads', async () => {
-  const context = await openReports();
-  await suspendReads(context);
+  const context = await openScreenAndSuspendReads('Reports', seedTransactions);
   await pressButton('Previous month');
 
   await pressButton('Export PDF');

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import Svg from 'react-native-svg';
 import { VictoryPie } from 'victory-native';
 
@@ -14,6 +14,8 @@ import { Text } from '../Text';
 const SIZE = 132;
 const RADIUS = SIZE / 2;
 const INNER_RADIUS = 45;
+/** At the default text size. With less room beside the ring, the legend moves below it. */
+const MIN_LEGEND_WIDTH = 144;
 
 function findSliceAt(slices: readonly ChartSlice[], turnRatio: number): ChartSlice | undefined {
   let remainingAmount = turnRatio * sumAmounts(slices, ({ amount }) => amount);
@@ -23,6 +25,7 @@ function findSliceAt(slices: readonly ChartSlice[], turnRatio: number): ChartSli
 /** A ring with a legend. A tap on the ring shows that slice's share in the centre. */
 export function DonutChart({ title, slices }: { title: string; slices: readonly ChartSlice[] }) {
   const { tw } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const money = useMoney();
   const total = sumAmounts(slices, ({ amount }) => amount);
   const [tappedId, setTappedId] = useState<string>();
@@ -70,7 +73,7 @@ export function DonutChart({ title, slices }: { title: string; slices: readonly 
           )}
         </FadeInView>
       </View>
-      <View style={tw`grow basis-36 gap-1.5`}>
+      <View style={[tw`grow shrink gap-1.5`, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
         {slices.map(({ id, label, amount, color }) => (
           <View key={id} style={tw`flex-row items-center gap-2`}>
             <View style={[tw`w-2 h-2 rounded-full`, { backgroundColor: color }]} />

@@ -39,7 +39,7 @@ export function PaymentMethodBars({ title, type, period, breakdown }: BreakdownP
               <Text variant="caption" color="textMuted" style={tw`grow`}>
                 {formatShare(amount, breakdown.total)}
               </Text>
-              <Amount amount={amount} variant="caption" />
+              <Amount amount={amount} variant="caption" style={tw`shrink-0`} />
             </View>
             <ProgressBar ratio={amount / largestAmount} color={colors.infoFill} />
           </Touchable>

@@ -22,6 +22,7 @@ export const recurring = {
     remaining: '{{count, number}} more to add in Recurring.',
     failed_one: 'One recurring item couldn’t be added. See Recurring.',
     failed_other: '{{count, number}} recurring items couldn’t be added. See Recurring.',
+    loadFailed: 'Your recurring items didn’t load, so none were added.',
     backlogTitle_one: '{{count}} more transaction to add',
     backlogTitle_other: '{{count, number}} more transactions to add',
     backlogMessage: 'Missed dates are added {{limit}} at a time for each item, oldest first.',

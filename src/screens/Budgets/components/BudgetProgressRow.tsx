@@ -27,7 +27,7 @@ export function BudgetProgressRow({
       isSubtitleMultiline
       trailing={
         <>
-          <Amount amount={remaining} color={BUDGET_TONES[status]} maxWidthRatio={0.3} />
+          <Amount amount={remaining} color={BUDGET_TONES[status]} />
           <Text variant="caption" color="textMuted">
             {t('budgets.percentUsed', { percent })}
           </Text>

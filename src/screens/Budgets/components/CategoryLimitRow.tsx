@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from '../../../components/forms/FieldFrame';
 import { useErrorMessage } from '../../../components/hooks/useErrorMessage';
@@ -11,6 +11,16 @@ import { TextBox } from '../../../components/TextBox';
 import { validateLimitText, type LimitOption } from '../../../domain/budgetForm';
 import { useTranslate } from '../../../i18n/useTranslate';
 import { useAppTheme } from '../../../theme/appTheme';
+
+const FIELD = { minCharacterCount: 7, characterWidth: 10, paddingWidth: 30, maxWidthRatio: 0.6 };
+
+/** Grows with `text` and the system's text size, so that no digit is cut off. */
+function useFieldWidth(text: string): number {
+  const { width, fontScale } = useWindowDimensions();
+  const characterCount = Math.max(FIELD.minCharacterCount, text.length);
+  const textWidth = characterCount * FIELD.characterWidth * fontScale;
+  return Math.min(textWidth + FIELD.paddingWidth, width * FIELD.maxWidthRatio);
+}
 
 interface CategoryLimitRowProps {
   option: LimitOption;
@@ -31,6 +41,7 @@ export const CategoryLimitRow = memo(function CategoryLimitRow({
   const money = useMoney();
   const getErrorMessage = useErrorMessage();
   const { decimalCount } = useLedger().currency;
+  const fieldWidth = useFieldWidth(text);
   const [isTouched, setIsTouched] = useState(false);
   const errorKey = isTouched || isSubmitted ? validateLimitText(text, decimalCount) : null;
   return (
@@ -44,7 +55,7 @@ export const CategoryLimitRow = memo(function CategoryLimitRow({
       isSubtitleMultiline
       leading={<CategoryTile category={category} size={36} />}
       trailing={
-        <View style={tw`w-27`}>
+        <View style={{ width: fieldWidth }}>
           <TextBox
             label={t('budgets.form.categoryLimit', { name: category.name })}
             placeholder={t('budgets.form.noLimit')}

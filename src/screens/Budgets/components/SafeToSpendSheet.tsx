@@ -21,11 +21,11 @@ const DUE_SOURCES = ['subscription', 'loan', 'recurring'] as const;
 function FormulaLine(props: { label: string; isResult?: boolean; children: ReactNode }) {
   const { tw } = useAppTheme();
   return (
-    <View accessible style={tw`flex-row items-center gap-3`}>
+    <View accessible style={tw`flex-row flex-wrap items-center justify-end gap-x-3`}>
       <Text
         weight={props.isResult ? 'semibold' : 'regular'}
         color={props.isResult ? 'text' : 'textMuted'}
-        style={tw`flex-1`}
+        style={tw`grow shrink`}
       >
         {props.label}
       </Text>

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useAppResume } from '../../../components/hooks/useAppResume';
 import { useSnackbar, type SnackbarMessage } from '../../../components/overlays/SnackbarProvider';
+import { useTranslate } from '../../../i18n/useTranslate';
 import { getToday } from '../../../services/serviceContext';
 import { useAppSelector, useServiceContext, useToday } from '../../../store/hooks';
 import { useProcessRecurringRulesMutation } from '../../../store/recurringApi';
@@ -23,21 +24,20 @@ function useUnlockedNotice(): (notice: SnackbarMessage) => void {
 
 /** Adds and announces the due transactions on open, on resume, at midnight and after a restore. */
 export function useRecurringProcessing(): void {
+  const t = useTranslate();
   const today = useToday();
   const restoreCount = useAppSelector((state) => state.session.restoreCount);
   const { clock } = useServiceContext();
-  const snackbar = useSnackbar();
   const getRunNotice = useRunNotice();
   const showNotice = useUnlockedNotice();
   const [processRules] = useProcessRecurringRulesMutation();
 
   async function processAndAnnounce() {
-    try {
-      const notice = getRunNotice(await processRules().unwrap());
-      if (notice) showNotice(notice);
-    } catch (error) {
-      snackbar.showError(error);
-    }
+    const { data: result } = await processRules();
+    const notice = result
+      ? getRunNotice(result)
+      : { text: t('recurring.run.loadFailed'), isWarning: true };
+    if (notice) showNotice(notice);
   }
 
   const startRun = useEffectEvent(processAndAnnounce);

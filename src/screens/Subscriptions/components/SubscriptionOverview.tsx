@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Amount } from '../../../components/Amount';
 import { Card, Divider } from '../../../components/Card';
@@ -18,9 +18,13 @@ import { DUE_TEXT_COLORS } from '../subscriptionAppearance';
 import { StatusBadge } from './StatusBadge';
 import { SubscriptionTile } from './SubscriptionTile';
 
+/** At the default text size. With less room for each, the two columns become one. */
+const MIN_COLUMN_WIDTH = 110;
+
 function SubscriptionFacts({ subscription }: { subscription: Subscription }) {
   const t = useTranslate();
   const { tw } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const { formatDate } = useDates();
   const { getCategory, getPaymentMethod } = useLedger();
   const { isActive, nextDueDate, lastPaidDate, reminderDays } = subscription;
@@ -49,7 +53,7 @@ function SubscriptionFacts({ subscription }: { subscription: Subscription }) {
   return (
     <View style={tw`flex-row flex-wrap gap-y-3`}>
       {facts.map(({ label, value }) => (
-        <View key={label} style={tw`w-1/2 pr-2`}>
+        <View key={label} style={[tw`grow w-1/2 pr-2`, { minWidth: MIN_COLUMN_WIDTH * fontScale }]}>
           <Stat label={label}>{value}</Stat>
         </View>
       ))}
