@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useAppTheme } from '../theme/appTheme';
+import { useIsKeyboardVisible } from './hooks/useIsKeyboardVisible';
 import { Text } from './Text';
 
 interface OnboardingStepProps {
@@ -23,12 +24,14 @@ export function OnboardingStep({
   ...props
 }: OnboardingStepProps) {
   const { tw } = useAppTheme();
+  // The keyboard would leave a list no room below the heading.
+  const isHeadingHidden = useIsKeyboardVisible() && !isScrollable;
   const textStyle = illustration ? tw`text-center` : undefined;
   const contentStyle = tw.style('grow px-5 py-3 gap-4', Boolean(illustration) && 'justify-center');
   const content = (
     <>
       {illustration}
-      <View style={tw`gap-2`}>
+      <View style={tw.style('gap-2', isHeadingHidden && 'hidden')}>
         <Text role="heading" variant="heading" style={textStyle}>
           {props.title}
         </Text>

@@ -36,6 +36,8 @@ export function TileButton({ label, icon, color, isSelected, style, ...props }: 
         weight={isSelected ? 'semibold' : 'regular'}
         color={isSelected ? 'text' : 'textMuted'}
         numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.8}
         maxFontSizeMultiplier={1.4}
       >
         {label}

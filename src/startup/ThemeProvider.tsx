@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
-import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { ThemeProvider as PaperThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
 
 import { usePreference } from '../store/hooks';
 import { AppThemeContext, createAppTheme } from '../theme/appTheme';
@@ -14,7 +14,12 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = themeMode === 'system' ? systemScheme : themeMode;
   const theme = useMemo(() => createAppTheme(scheme, accentColor), [accentColor, scheme]);
-  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  // Importing MD3LightTheme or MD3DarkTheme instead would bundle all of Paper.
+  const defaultPaperTheme = usePaperTheme();
+  const paperTheme = useMemo(
+    () => createPaperTheme(defaultPaperTheme, theme),
+    [defaultPaperTheme, theme],
+  );
   const { tw, colors } = theme;
 
   // The native root view shows during keyboard and screen transitions.

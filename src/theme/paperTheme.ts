@@ -1,14 +1,14 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
 
 import type { AppTheme } from './appTheme';
 import { applyAlpha } from './color';
 
 export const SCRIM_OPACITY = 0.6;
 
-export function createPaperTheme({ scheme, colors }: AppTheme): MD3Theme {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+export function createPaperTheme(baseTheme: MD3Theme, { scheme, colors }: AppTheme): MD3Theme {
   return {
     ...baseTheme,
+    dark: scheme === 'dark',
     colors: {
       ...baseTheme.colors,
       primary: colors.accent,

@@ -78,7 +78,7 @@ export const common = {
     slate: 'Slate',
     gold: 'Gold',
   },
-  change: { up: '↑ {{percent, number}}%', down: '↓ {{percent, number}}%', none: 'About the same' },
+  change: { up: '↑ {{percent, number}}%', down: '↓ {{percent, number}}%', none: 'Steady' },
   shareOf: { expense: '{{share}} of spending', income: '{{share}} of income' },
   showAllCategories: 'Show all {{count}} categories',
   due: {
