@@ -81,6 +81,23 @@ describe('processing', () => {
     expect(await listTransactionDates(context)).toEqual(['2026-06-01', '2026-07-01']);
   });
 
+  test('abbreviates a note of more than 60 characters in the notice', async () => {
+    await launchWithRule('2026-06-01T08:00', { note: 'x'.repeat(61) });
+
+    expect(screen.getByText(`Added ${'x'.repeat(60)}… to your transactions.`)).toBeOnTheScreen();
+  });
+
+  test('says so when the rules cannot be read', async () => {
+    await renderApp({
+      seed({ database, crashReporter }) {
+        crashReporter.captureError.mockImplementation(() => undefined);
+        return database.runScript('ALTER TABLE recurring_rules RENAME TO missing_rules');
+      },
+    });
+
+    expect(screen.getByText(/Your recurring items didn’t load/)).toBeOnTheScreen();
+  });
+
   test('offers to continue past the cap', async () => {
     const context = await launchWithRule('2026-08-09T08:00', { frequency: 'daily' });
     await openDrawerItem('Recurring');

@@ -1,6 +1,8 @@
 import { useDates } from '../../../components/hooks/useDates';
+import { IconTile } from '../../../components/Icon';
 import { PagedListCard } from '../../../components/PagedListCard';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { RECORD_COLORS } from '../../../domain/category';
 import { useTranslate } from '../../../i18n/useTranslate';
 import type { Report } from '../../../services/reportService';
 import { BudgetProgressRow, LimitedCategoryRow } from '../../Budgets';
@@ -23,6 +25,7 @@ export function BudgetSection({
             <BudgetProgressRow
               key={progress.month}
               title={formatMonth(progress.month)}
+              leading={<IconTile name="pie-chart-outline" color={RECORD_COLORS.violet} />}
               progress={progress}
             />
           ) : (
