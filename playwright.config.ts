@@ -19,6 +19,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e' },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
     {
       name: 'screenshots',
       testDir: 'dev/screenshots',
