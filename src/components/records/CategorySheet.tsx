@@ -5,11 +5,11 @@ import type { TransactionType } from '../../domain/transaction';
 import { useTranslate } from '../../i18n/useTranslate';
 import { useAppTheme } from '../../theme/appTheme';
 import { useLedger } from '../hooks/useLedger';
-import type { IconName } from '../Icon';
 import { Sheet } from '../overlays/Sheet';
 import { SheetBody } from '../overlays/SheetBody';
 import { TileButton } from '../TileButton';
 import { CategoryFormSheet } from './CategoryFormSheet';
+import { CategoryTileButton } from './CategoryTileButton';
 import { useCategoryTileStyle } from './useCategoryTileStyle';
 
 export interface RecordSheetProps {
@@ -47,15 +47,13 @@ export function CategorySheet(props: RecordSheetProps & { type: TransactionType 
       >
         <SheetBody>
           <View style={tw`flex-row flex-wrap gap-y-2`}>
-            {categories.map(({ id, name, icon, color }) => (
-              <TileButton
-                key={id}
-                label={name}
-                icon={icon as IconName}
-                color={color}
-                isSelected={id === props.selectedId}
+            {categories.map((category) => (
+              <CategoryTileButton
+                key={category.id}
+                category={category}
+                isSelected={category.id === props.selectedId}
                 style={tileStyle}
-                onPress={() => selectCategory(id)}
+                onPress={() => selectCategory(category.id)}
               />
             ))}
             {!props.isCreationHidden && (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../../components/Button';
 import { Chip, ChipScroller } from '../../../components/Chip';
 import type { IconName } from '../../../components/Icon';
+import { CategoryTileButton } from '../../../components/records/CategoryTileButton';
 import { TileButton } from '../../../components/TileButton';
 import type { Category } from '../../../domain/category';
 import { useTranslate } from '../../../i18n/useTranslate';
@@ -24,15 +25,13 @@ export function CategoryTiles({
   const tileStyle = tw`w-1/${columnCount}`;
   return (
     <View style={tw`flex-row flex-wrap gap-y-0.5 pb-2`}>
-      {props.categories.map(({ id, name, icon, color }) => (
-        <TileButton
-          key={id}
-          label={name}
-          icon={icon as IconName}
-          color={color}
-          isSelected={id === props.selectedId}
+      {props.categories.map((category) => (
+        <CategoryTileButton
+          key={category.id}
+          category={category}
+          isSelected={category.id === props.selectedId}
           style={tileStyle}
-          onPress={() => props.onSelect(id)}
+          onPress={() => props.onSelect(category.id)}
         />
       ))}
       <TileButton

@@ -8,10 +8,10 @@ import { Icon, IconTile, type IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { SheetBody } from '../../../components/overlays/SheetBody';
+import { CategoryTileButton } from '../../../components/records/CategoryTileButton';
 import { getPaymentMethodIcon } from '../../../components/records/PaymentMethodSheet';
 import { useCategoryTileStyle } from '../../../components/records/useCategoryTileStyle';
 import { SectionLabel } from '../../../components/SectionLabel';
-import { TileButton } from '../../../components/TileButton';
 import { TRANSACTION_TYPES } from '../../../domain/transaction';
 import { toggleId } from '../../../domain/transactionFilters';
 import { useTranslate } from '../../../i18n/useTranslate';
@@ -95,17 +95,17 @@ export function CategoryFilterSheet({ filter, updateFilter, ...sheetProps }: Fil
             <View style={tw`flex-row flex-wrap gap-y-2`}>
               {categories
                 .filter((category) => category.type === type)
-                .map(({ id, name, icon, color }) => (
-                  <TileButton
-                    key={id}
+                .map((category) => (
+                  <CategoryTileButton
+                    key={category.id}
                     role="checkbox"
-                    aria-checked={categoryIds.includes(id)}
-                    isSelected={categoryIds.includes(id)}
-                    label={name}
-                    icon={icon as IconName}
-                    color={color}
+                    aria-checked={categoryIds.includes(category.id)}
+                    isSelected={categoryIds.includes(category.id)}
+                    category={category}
                     style={tileStyle}
-                    onPress={() => updateFilter({ categoryIds: toggleId(categoryIds, id) })}
+                    onPress={() =>
+                      updateFilter({ categoryIds: toggleId(categoryIds, category.id) })
+                    }
                   />
                 ))}
             </View>
