@@ -27,7 +27,11 @@ test('home and analytics without records', async ({ app }) => {
 });
 
 test('load errors of the screens that read transactions', async ({ app }) => {
-  await app.openApp({ data: 'empty', sql: 'ALTER TABLE transactions RENAME TO unavailable' });
+  await app.openApp({
+    data: 'empty',
+    sql: `ALTER TABLE transactions RENAME TO unavailable_transactions;
+          ALTER TABLE daily_totals RENAME TO unavailable_totals`,
+  });
   await app.captureScreenshots('home-error');
   await app.getByRole('tab', 'Analytics').click();
   await app.captureScreenshots('analytics-error');

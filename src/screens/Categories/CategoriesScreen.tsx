@@ -19,6 +19,7 @@ export function CategoriesScreen() {
   const usageQuery = useGetUsageCountsQuery(undefined, useFocusedQueryOptions());
   const kind = segment === 'paymentMethod' ? 'paymentMethod' : 'category';
   const editor = useRecordEditor(kind);
+  const addButton = { label: t(`categories.${kind}.new`), onPress: () => editor.openForm(null) };
 
   return (
     <ScrollScreen
@@ -34,7 +35,8 @@ export function CategoriesScreen() {
           onChange={setSegment}
         />
       }
-      fab={{ label: t(`categories.${kind}.new`), onPress: () => editor.openForm(null) }}
+      // The form sheet belongs to the list, which the error state replaces.
+      fab={usageQuery.error ? undefined : addButton}
     >
       <QueryContent query={usageQuery}>
         {({ byCategoryId, byPaymentMethodId }) =>
