@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { Amount } from '../../../components/Amount';
 import { ListCard } from '../../../components/Card';
 import { useDates } from '../../../components/hooks/useDates';
-import { useShareText } from '../../../components/hooks/useShareText';
 import { IconTile } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { SectionLabel } from '../../../components/SectionLabel';
@@ -16,6 +15,7 @@ import {
   type NetWorthItemType,
   type NetWorthKindGroup,
 } from '../../../domain/netWorth';
+import { formatShare } from '../../../i18n/formatShare';
 import { useTranslate } from '../../../i18n/useTranslate';
 import { useAppTheme } from '../../../theme/appTheme';
 import { KIND_APPEARANCES } from '../appearance';
@@ -30,7 +30,6 @@ function KindShares({ groups }: { groups: NetWorthKindGroup[] }) {
   const t = useTranslate();
   const { tw } = useAppTheme();
   const total = sumAmounts(groups, (group) => group.totalAmount);
-  const formatShare = useShareText(total);
   const shares = groups.map(({ kind, totalAmount }) => ({
     kind,
     totalAmount,
@@ -53,7 +52,7 @@ function KindShares({ groups }: { groups: NetWorthKindGroup[] }) {
             <Text variant="caption" color="textMuted">
               {t('netWorth.kindShare', {
                 kind: t(`netWorth.kinds.${kind}`),
-                share: formatShare(totalAmount),
+                share: formatShare(totalAmount, total),
               })}
             </Text>
           </View>
