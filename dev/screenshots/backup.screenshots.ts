@@ -74,6 +74,12 @@ test('backup', async ({ app }) => {
   await app.captureScreenshots('data-sign-out');
   await app.pressButton('Cancel');
 
+  backend.failNextRequest('internal_error');
+  await page.reload();
+  await app.openDrawerItem('Data');
+  await app.getByRole('button', 'Try again').waitFor();
+  await app.captureScreenshots('data-list-error');
+
   await page.evaluate(() => window.dispatchEvent(new Event('offline')));
   await app.captureScreenshots('data-offline');
 });

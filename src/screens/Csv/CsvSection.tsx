@@ -1,6 +1,5 @@
+import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
-import { IconTile } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useTranslate } from '../../i18n/useTranslate';
 import { useAppTheme } from '../../theme/appTheme';
@@ -16,22 +15,18 @@ export function CsvSection() {
     <>
       <SectionLabel title={t('csv.sectionTitle')} />
       <ListCard>
-        <ListRow
-          aria-label={t('csv.export.title')}
+        <ActionRow
           title={t('csv.export.title')}
-          subtitle={t('csv.export.description')}
-          isSubtitleMultiline
-          leading={<IconTile name="share-outline" color={colors.accent} />}
-          hasChevron
+          description={t('csv.export.description')}
+          icon="share-outline"
+          iconColor={colors.accent}
           onPress={() => exportCsv({})}
         />
-        <ListRow
-          aria-label={t('csv.import.title')}
+        <ActionRow
           title={t('csv.import.title')}
-          subtitle={t('csv.import.description')}
-          isSubtitleMultiline
-          leading={<IconTile name="download-outline" color={colors.info} />}
-          hasChevron
+          description={t('csv.import.description')}
+          icon="download-outline"
+          iconColor={colors.info}
           onPress={startCsvImport}
         />
       </ListCard>

@@ -1,11 +1,10 @@
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ActionRow } from '../../components/ActionRow';
 import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { IconTile } from '../../components/Icon';
 import { IconIllustration } from '../../components/Illustration';
-import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import { toErrorDescriptor } from '../../domain/appError';
 import { useTranslate } from '../../i18n/useTranslate';
@@ -60,31 +59,25 @@ export function RecoveryScreen({ error }: { error: unknown }) {
       />
       <SectionLabel title={t('recovery.optionsTitle')} />
       <ListCard>
-        <ListRow
-          aria-label={t('backup.restore.button')}
+        <ActionRow
           title={t('backup.restore.button')}
-          subtitle={t('recovery.restoreDescription')}
-          isSubtitleMultiline
-          leading={<IconTile name="time-outline" color={colors.accent} />}
-          hasChevron
+          description={t('recovery.restoreDescription')}
+          icon="time-outline"
+          iconColor={colors.accent}
           onPress={actions.restoreFromFile}
         />
-        <ListRow
-          aria-label={t('recovery.share')}
+        <ActionRow
           title={t('recovery.share')}
-          subtitle={t('recovery.shareDescription')}
-          isSubtitleMultiline
-          leading={<IconTile name="share-outline" color={colors.info} />}
-          hasChevron
+          description={t('recovery.shareDescription')}
+          icon="share-outline"
+          iconColor={colors.info}
           onPress={actions.shareFile}
         />
-        <ListRow
-          aria-label={t('recovery.startFresh.label')}
+        <ActionRow
           title={t('recovery.startFresh.label')}
-          subtitle={t('recovery.startFresh.description')}
-          isSubtitleMultiline
-          leading={<IconTile name="leaf-outline" color={colors.danger} />}
-          hasChevron
+          description={t('recovery.startFresh.description')}
+          icon="leaf-outline"
+          iconColor={colors.danger}
           onPress={actions.confirmFreshStart}
         />
       </ListCard>

@@ -79,6 +79,7 @@ export async function restoreArchive(
     for (const uri of stagedUris) await discardEntry(fileStorage, uri);
     throw error;
   }
-  for (const name of obsoleteNames)
+  for (const name of obsoleteNames) {
     await discardEntry(fileStorage, getReceiptUri(fileStorage, name));
+  }
 }

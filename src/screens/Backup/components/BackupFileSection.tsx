@@ -1,8 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 
+import { ActionRow } from '../../../components/ActionRow';
 import { ListCard } from '../../../components/Card';
-import { IconTile } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { RECORD_COLORS } from '../../../domain/category';
 import { useTranslate } from '../../../i18n/useTranslate';
@@ -17,24 +16,21 @@ export function BackupFileSection({ onRestore }: { onRestore: () => void }) {
     <>
       <SectionLabel title={t('backup.file.title')} />
       <ListCard>
-        <ListRow
-          aria-label={t('backup.file.save')}
+        <ActionRow
           aria-busy={isSaving}
           title={t('backup.file.save')}
-          subtitle={t('backup.file.saveDescription')}
-          isSubtitleMultiline
-          leading={<IconTile name="archive-outline" color={RECORD_COLORS.violet} />}
+          description={t('backup.file.saveDescription')}
+          icon="archive-outline"
+          iconColor={RECORD_COLORS.violet}
           trailing={isSaving && <ActivityIndicator color={colors.accent} />}
           hasChevron={!isSaving}
           onPress={saveBackupFile}
         />
-        <ListRow
-          aria-label={t('backup.file.restore')}
+        <ActionRow
           title={t('backup.file.restore')}
-          subtitle={t('backup.file.restoreDescription')}
-          isSubtitleMultiline
-          leading={<IconTile name="time-outline" color={RECORD_COLORS.amber} />}
-          hasChevron
+          description={t('backup.file.restoreDescription')}
+          icon="time-outline"
+          iconColor={RECORD_COLORS.amber}
           onPress={onRestore}
         />
       </ListCard>

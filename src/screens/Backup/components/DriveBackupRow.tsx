@@ -26,6 +26,7 @@ export function DriveBackupRow({ backup, isLatest, isDisabled, onPress }: DriveB
       aria-label={t('backup.list.rowLabel', { date, size })}
       title={date}
       subtitle={size}
+      isSubtitleMultiline
       subtitleAccessory={
         isNewerVersion ? (
           <Badge tone="warning" label={t('backup.list.needsUpdate')} />

@@ -9,6 +9,8 @@ import { toLocalDate, type Timestamp } from '../../../domain/dates';
 import { useTranslate } from '../../../i18n/useTranslate';
 import { useAppTheme } from '../../../theme/appTheme';
 
+// Beyond this scale, three columns break their words within a dialog's width.
+const MAX_FONT_SCALE = 1.4;
 const COUNT_ROWS = [
   { field: 'transactionCount', labelKey: 'backup.restore.transactions' },
   { field: 'receiptCount', labelKey: 'backup.restore.receipts' },
@@ -32,6 +34,7 @@ function ComparisonRow({ label, backupValue, phoneValue, isHeader }: ComparisonR
   const valueProps = {
     variant: isHeader ? 'micro' : 'caption',
     weight: 'semibold',
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
     style: tw`flex-4 text-right`,
   } as const;
   return (
@@ -41,7 +44,12 @@ function ComparisonRow({ label, backupValue, phoneValue, isHeader }: ComparisonR
       aria-label={description}
       style={tw`flex-row items-center gap-1`}
     >
-      <Text variant="caption" color="textMuted" style={tw`flex-5`}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={tw`flex-5`}
+      >
         {label}
       </Text>
       <Text {...valueProps} color={isHeader ? 'accent' : 'text'}>

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 
-import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
 import { useBackPress } from '../../../components/hooks/useBackPress';
@@ -34,6 +34,17 @@ function useColumnLabels(table: CsvTable) {
             .join(' · ') || t('csv.columns.noValues'),
       })),
     [t, table],
+  );
+}
+
+function SampleValues({ text }: { text: string }) {
+  const { tw } = useAppTheme();
+  return (
+    <View style={tw`-mt-1 px-3 py-2 rounded-tile bg-surfaceRaised`}>
+      <Text variant="caption" color="textMuted" numberOfLines={2}>
+        {text}
+      </Text>
+    </View>
   );
 }
 
@@ -89,10 +100,11 @@ export function ColumnsStep({ request, onSubmit, onCancel }: ColumnsStepProps) {
               aria-label={t('common.fieldValue', { label: name, value: roleLabel })}
               accessibilityHint={sampleText}
               title={name}
-              subtitle={sampleText}
+              subtitle={roleLabel}
+              subtitleColor={role === null ? 'textMuted' : 'accent'}
               leading={<ColumnRoleTile role={role} />}
-              trailing={role && <Badge label={roleLabel} tone="accent" />}
-              hasChevron={role === null}
+              hasChevron
+              footer={<SampleValues text={sampleText} />}
               onPress={() => setSheet({ isVisible: true, columnIndex })}
             />
           );

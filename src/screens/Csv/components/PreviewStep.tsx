@@ -10,6 +10,7 @@ import { isSignSuspect, type ImportPreview } from '../../../domain/csv/importPre
 import { useTranslate } from '../../../i18n/useTranslate';
 import { useImportCsvRowsMutation } from '../../../store/csvApi';
 import { useImportSelection } from '../hooks/useImportSelection';
+import { EditColumnsButton } from './EditColumnsButton';
 import { ImportOptions } from './ImportOptions';
 import { ImportTotalsCard } from './ImportTotalsCard';
 import { PreviewList } from './PreviewList';
@@ -48,9 +49,7 @@ export function PreviewStep({ preview, fileName, onEditColumns, onFlipSign }: Pr
     <Screen
       title={t('csv.import.title')}
       navigationButton="close"
-      actions={
-        <Button variant="text" isCompact label={t('csv.preview.columns')} onPress={onEditColumns} />
-      }
+      actions={<EditColumnsButton onPress={onEditColumns} />}
       footer={
         <Button
           label={count > 0 ? t('csv.preview.confirm', { count }) : t('csv.preview.nothingToImport')}

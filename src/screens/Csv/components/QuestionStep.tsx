@@ -16,6 +16,7 @@ import type {
 import { useTranslate } from '../../../i18n/useTranslate';
 import { useAppTheme } from '../../../theme/appTheme';
 import { describeQuestion } from '../csvMessages';
+import { EditColumnsButton } from './EditColumnsButton';
 import { StepHeading } from './StepHeading';
 
 const QUESTION_ICONS: Record<ImportQuestion['kind'], IconName> = {
@@ -53,9 +54,7 @@ export function QuestionStep({ question, onAnswer, onEditColumns }: QuestionStep
     <ScrollScreen
       title={t('csv.import.title')}
       navigationButton="close"
-      actions={
-        <Button variant="text" isCompact label={t('csv.preview.columns')} onPress={onEditColumns} />
-      }
+      actions={<EditColumnsButton onPress={onEditColumns} />}
       footer={
         <Button
           label={t('common.continue')}
