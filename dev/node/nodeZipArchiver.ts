@@ -1,41 +1,41 @@
-import { createWriteStream } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipReader, ZipWriter } from '@zip.js/zip.js';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { buffer } from 'node:stream/consumers';
-import { pipeline } from 'node:stream/promises';
-import { crc32 } from 'node:zlib';
-import { openPromise as openZipFile } from 'yauzl';
-import { ZipFile } from 'yazl';
 
 import type { ZipArchiver } from '../../src/adapters/backup/zipArchiver';
-import type { ArchiveEntry } from '../../src/domain/backup/archiveEntries';
 
-/** Like the phone's library, it compresses in native code. Its URIs are file system paths. */
+const OPTIONS = { useWebWorkers: false, checkCrc32: true };
+
+async function createReader(path: string): Promise<Uint8ArrayReader> {
+  return new Uint8ArrayReader(new Uint8Array(await readFile(path)));
+}
+
+async function readEntries(archivePath: string) {
+  return new ZipReader(await createReader(archivePath), OPTIONS).getEntries();
+}
+
+/**
+ * Like the phone's library, it compresses and verifies checksums in native code. Its URIs are file
+ * system paths.
+ */
 export const nodeZipArchiver: ZipArchiver = {
   async createArchive(filePaths, archivePath) {
-    const zipFile = new ZipFile();
-    for (const path of filePaths) zipFile.addFile(path, basename(path), { compressionLevel: 1 });
-    zipFile.end();
-    await pipeline(zipFile.outputStream, createWriteStream(archivePath));
+    const zipWriter = new ZipWriter(new Uint8ArrayWriter(), OPTIONS);
+    for (const path of filePaths) await zipWriter.add(basename(path), await createReader(path));
+    await writeFile(archivePath, await zipWriter.close());
   },
 
   async listEntries(archivePath) {
-    const zipFile = await openZipFile(archivePath);
-    const entries: ArchiveEntry[] = [];
-    for await (const { fileName, uncompressedSize } of zipFile.eachEntry()) {
-      entries.push({ name: fileName, size: uncompressedSize });
-    }
-    return entries;
+    const entries = await readEntries(archivePath);
+    return entries.map((entry) => ({ name: entry.filename, size: entry.uncompressedSize }));
   },
 
   async extractArchive(archivePath, directoryPath) {
     await mkdir(directoryPath, { recursive: true });
-    const zipFile = await openZipFile(archivePath);
-    for await (const entry of zipFile.eachEntry()) {
-      const content = await buffer(await zipFile.openReadStreamPromise(entry));
-      // yauzl leaves checksums to its caller.
-      if (crc32(content) !== entry.crc32) throw new Error(`${entry.fileName} fails its CRC-32`);
-      await writeFile(join(directoryPath, entry.fileName), content);
+    for (const entry of await readEntries(archivePath)) {
+      if (entry.directory) continue;
+      const content = await entry.getData(new Uint8ArrayWriter());
+      await writeFile(join(directoryPath, entry.filename), content);
     }
   },
 };
