@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useAppTheme } from '../theme/appTheme';
+import { GUTTER } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** At the default text size. */
+const MAX_CHIP_WIDTH = 256;
 
 interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
@@ -15,13 +19,16 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
 
 export function Chip({ label, icon, trailingIcon, isSelected, ...touchableProps }: ChipProps) {
   const { tw } = useAppTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const maxWidth = Math.min(MAX_CHIP_WIDTH * fontScale, width - 2 * GUTTER);
   const color = isSelected ? 'accent' : 'text';
   return (
     <Touchable aria-label={label} style={tw`min-h-11 justify-center`} {...touchableProps}>
       <View
         style={tw.style(
-          'flex-row items-center gap-1.5 px-3.5 min-h-9.5 max-w-64 rounded-full border',
+          'flex-row items-center gap-1.5 px-3.5 min-h-9.5 rounded-full border',
           isSelected ? 'bg-accentSoft border-accent' : 'bg-surface border-border',
+          { maxWidth },
         )}
       >
         {icon && <Icon name={icon} size={17} color={color} />}

@@ -1,6 +1,6 @@
 import { useField } from 'formik';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useAppTheme } from '../../theme/appTheme';
 import { useErrorMessage } from '../hooks/useErrorMessage';
@@ -57,9 +57,20 @@ export function FieldFrame({ label, hint, errorMessage, children }: FieldFramePr
   );
 }
 
-/** Places fields side by side in equal columns. */
+const MAX_FIELD_ROW_FONT_SCALE = 1.3;
+
+/** Places fields side by side in equal columns, or one above the other at large text sizes. */
 export function FieldRow({ children }: { children: [ReactNode, ReactNode] }) {
   const { tw } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  if (fontScale > MAX_FIELD_ROW_FONT_SCALE) {
+    return (
+      <View style={tw`gap-4`}>
+        {children[0]}
+        {children[1]}
+      </View>
+    );
+  }
   return (
     <View style={tw`flex-row gap-3`}>
       <View style={tw`flex-1`}>{children[0]}</View>
