@@ -1,6 +1,12 @@
 import { getMonthRange, type DateRange, type LocalDate, type Month } from '../domain/dates';
 import { LIMITS } from '../domain/limits';
-import { calculateNet, type DailyTotals, type GroupTotal, type Totals, type TransactionType } from '../domain/transaction';
+import {
+  calculateNet,
+  type DailyTotals,
+  type GroupTotal,
+  type Totals,
+  type TransactionType,
+} from '../domain/transaction';
 import type { SqlExecutor } from './database';
 
 const ALL_DATES: DateRange = { startDate: LIMITS.minDate, endDate: LIMITS.maxDate };
@@ -9,6 +15,8 @@ const SCOPE_TABLE_NAMES = { category: 'categories', payment_method: 'payment_met
 // Naming both types lets SQLite use the primary key.
 const ANY_TYPE_SQL = "type IN ('expense', 'income')";
 const ALL_SCOPE_SQL = "scope = 'all' AND scope_id = ''";
+/** Selects the daily_totals rows that cover all transactions, of both types. */
+export const OVERALL_TOTALS_SQL = `${ANY_TYPE_SQL} AND ${ALL_SCOPE_SQL}`;
 
 type TotalsScope = keyof typeof SCOPE_TABLE_NAMES;
 
@@ -37,7 +45,10 @@ export async function getBalance(executor: SqlExecutor): Promise<number> {
   return calculateNet(await getTotals(executor, ALL_DATES));
 }
 
-export async function isTypeTotalSafe(executor: SqlExecutor, type: TransactionType): Promise<boolean> {
+export async function isTypeTotalSafe(
+  executor: SqlExecutor,
+  type: TransactionType,
+): Promise<boolean> {
   return Number.isSafeInteger(await getTypeTotal(executor, type, ALL_DATES));
 }
 
@@ -66,7 +77,7 @@ export function listDailyTotals(
   return executor.selectAll(
     `SELECT date, sum(iif(type = 'income', amount, 0)) AS income,
        sum(iif(type = 'expense', amount, 0)) AS expense
-     FROM daily_totals WHERE ${ANY_TYPE_SQL} AND ${ALL_SCOPE_SQL} AND date BETWEEN ? AND ?
+     FROM daily_totals WHERE ${OVERALL_TOTALS_SQL} AND date BETWEEN ? AND ?
      GROUP BY date ORDER BY date`,
     [startDate, endDate],
   );
@@ -93,7 +104,11 @@ export function listCategoryTotals(executor: SqlExecutor, type: TransactionType,
 }
 
 /** Largest first. */
-export function listPaymentMethodTotals(executor: SqlExecutor, type: TransactionType, range: DateRange) {
+export function listPaymentMethodTotals(
+  executor: SqlExecutor,
+  type: TransactionType,
+  range: DateRange,
+) {
   return listGroupTotals(executor, 'payment_method', type, range);
 }
 

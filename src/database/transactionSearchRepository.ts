@@ -1,25 +1,30 @@
 import type { LocalDate } from '../domain/dates';
-import type { DailyTotals, Totals, TransactionFilter } from '../domain/transaction';
+import type { DailyTotals, FilterTotals, TransactionFilter } from '../domain/transaction';
 import type { SqlExecutor } from './database';
-import { buildFilterCondition } from './transactionFilterSql';
-
-export interface FilterTotals extends Totals {
-  transactionCount: number;
-}
+import { OVERALL_TOTALS_SQL } from './totalsRepository';
+import { buildFilterCondition, type SqlCondition } from './transactionFilterSql';
 
 // SQLite evaluates a repeated aggregate once, so the subtraction saves one comparison for each row.
 const INCOME_SQL = "coalesce(sum(amount) FILTER (WHERE type = 'income'), 0)";
 const TOTALS_SQL = `${INCOME_SQL} AS income, coalesce(sum(amount), 0) - ${INCOME_SQL} AS expense`;
 
+/** The aggregates and their source. A filter by type and date alone can use daily_totals. */
+function buildTotalsQuery(filter: TransactionFilter): SqlCondition {
+  const { sql, parameters } = buildFilterCondition(filter);
+  const { type, startDate, endDate } = filter;
+  const isByTypeAndDate = sql === buildFilterCondition({ type, startDate, endDate }).sql;
+  const source = isByTypeAndDate
+    ? `coalesce(sum(transaction_count), 0) AS transactionCount FROM daily_totals WHERE ${OVERALL_TOTALS_SQL} AND`
+    : 'count(*) AS transactionCount FROM transactions WHERE';
+  return { sql: `${TOTALS_SQL}, ${source} ${sql}`, parameters };
+}
+
 export async function getFilterTotals(
   executor: SqlExecutor,
   filter: TransactionFilter,
 ): Promise<FilterTotals> {
-  const condition = buildFilterCondition(filter);
-  const row = await executor.selectOne<FilterTotals>(
-    `SELECT count(*) AS transactionCount, ${TOTALS_SQL} FROM transactions WHERE ${condition.sql}`,
-    condition.parameters,
-  );
+  const { sql, parameters } = buildTotalsQuery(filter);
+  const row = await executor.selectOne<FilterTotals>(`SELECT ${sql}`, parameters);
   return row ?? { transactionCount: 0, income: 0, expense: 0 };
 }
 
@@ -28,12 +33,11 @@ export function listFilterDailyTotals(
   executor: SqlExecutor,
   filter: TransactionFilter,
   dates: readonly LocalDate[],
-): Promise<DailyTotals[]> {
-  const condition = buildFilterCondition(filter);
+): Promise<(DailyTotals & FilterTotals)[]> {
+  const { sql, parameters } = buildTotalsQuery(filter);
   return executor.selectAll(
-    `SELECT date, ${TOTALS_SQL} FROM transactions
-     WHERE date IN (SELECT value FROM json_each(?)) AND ${condition.sql} GROUP BY date`,
-    [JSON.stringify(dates), ...condition.parameters],
+    `SELECT date, ${sql} AND date IN (SELECT value FROM json_each(?)) GROUP BY date`,
+    [...parameters, JSON.stringify(dates)],
   );
 }
 

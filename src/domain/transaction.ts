@@ -59,6 +59,10 @@ export interface DailyTotals extends Totals {
   date: LocalDate;
 }
 
+export interface FilterTotals extends Totals {
+  transactionCount: number;
+}
+
 /** The total of one category or payment method. */
 export interface GroupTotal {
   id: string;

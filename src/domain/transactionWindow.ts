@@ -1,5 +1,10 @@
 import type { LocalDate } from './dates';
-import { calculateNet, type DailyTotals, type StoredTransaction } from './transaction';
+import {
+  calculateNet,
+  type DailyTotals,
+  type FilterTotals,
+  type StoredTransaction,
+} from './transaction';
 
 export const PAGE_SIZE = 50;
 export const MAX_WINDOW_SIZE = 6 * PAGE_SIZE;
@@ -22,7 +27,7 @@ export interface TransactionWindow {
   /** Newest first. */
   transactions: StoredTransaction[];
   /** Each covers its whole day, including rows outside the window. */
-  dailyTotals: DailyTotals[];
+  dailyTotals: (DailyTotals & FilterTotals)[];
   hasNewer: boolean;
   hasOlder: boolean;
 }

@@ -1,10 +1,10 @@
 import type { SqlExecutor } from '../database/database';
 import { getTotals, listDailyTotals } from '../database/totalsRepository';
 import { listTransactions } from '../database/transactionRepository';
-import { getFilterTotals, type FilterTotals } from '../database/transactionSearchRepository';
+import { getFilterTotals } from '../database/transactionSearchRepository';
 import { getMonthRange, type LocalDate, type Month } from '../domain/dates';
 import type { Due } from '../domain/due';
-import type { DailyTotals, StoredTransaction, Totals } from '../domain/transaction';
+import type { DailyTotals, FilterTotals, StoredTransaction, Totals } from '../domain/transaction';
 import { listDues } from './dueService';
 
 const MAX_DAY_TRANSACTION_COUNT = 20;

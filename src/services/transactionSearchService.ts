@@ -4,11 +4,16 @@ import {
   getFilterTotals,
   listFilterDailyTotals,
   listSearchableTexts,
-  type FilterTotals,
 } from '../database/transactionSearchRepository';
+import { addDaysToDate } from '../domain/dates';
+import { sumAmounts } from '../domain/money';
 import { correctSearchText, extractWords, isSearchCorrectable } from '../domain/searchCorrection';
-import type { TransactionFilter } from '../domain/transaction';
-import type { TransactionWindow, WindowBounds } from '../domain/transactionWindow';
+import type { FilterTotals, TransactionFilter } from '../domain/transaction';
+import {
+  INITIAL_BOUNDS,
+  type TransactionWindow,
+  type WindowBounds,
+} from '../domain/transactionWindow';
 
 const MAX_CORRECTION_NOTE_COUNT = 3000;
 
@@ -16,7 +21,26 @@ export interface SearchResult {
   /** The filter that `totals` belong to: the requested one, or its correction. */
   filter: TransactionFilter;
   totals: FilterTotals;
+  firstWindow: TransactionWindow;
   correction: { typedText: string; correctedText: string } | null;
+}
+
+/** The first window's day totals count toward the result's, so that no row is scanned twice. */
+async function loadResult(executor: SqlExecutor, filter: TransactionFilter) {
+  const firstWindow = await loadTransactionWindow(executor, filter, INITIAL_BOUNDS);
+  const parts: FilterTotals[] = [...firstWindow.dailyTotals];
+  const oldestDate = firstWindow.transactions.at(-1)?.date;
+  if (firstWindow.hasOlder && oldestDate !== undefined) {
+    parts.push(
+      await getFilterTotals(executor, { ...filter, endDate: addDaysToDate(oldestDate, -1) }),
+    );
+  }
+  const totals = {
+    transactionCount: sumAmounts(parts, (part) => part.transactionCount),
+    income: sumAmounts(parts, (part) => part.income),
+    expense: sumAmounts(parts, (part) => part.expense),
+  };
+  return { filter, totals, firstWindow };
 }
 
 /** Totals the whole result. Corrects the search text only when it matches nothing as typed. */
@@ -25,7 +49,7 @@ export async function searchTransactions(
   filter: TransactionFilter,
 ): Promise<SearchResult> {
   const typedText = filter.searchText ?? '';
-  const exactResult = { filter, totals: await getFilterTotals(executor, filter), correction: null };
+  const exactResult = { ...(await loadResult(executor, filter)), correction: null };
   if (exactResult.totals.transactionCount > 0 || !isSearchCorrectable(typedText)) {
     return exactResult;
   }
@@ -34,10 +58,9 @@ export async function searchTransactions(
   const correctedText = correctSearchText(typedText, words);
   if (correctedText === null) return exactResult;
 
-  const correctedFilter = { ...filter, searchText: correctedText };
-  const totals = await getFilterTotals(executor, correctedFilter);
-  return totals.transactionCount > 0
-    ? { filter: correctedFilter, totals, correction: { typedText, correctedText } }
+  const correctedResult = await loadResult(executor, { ...filter, searchText: correctedText });
+  return correctedResult.totals.transactionCount > 0
+    ? { ...correctedResult, correction: { typedText, correctedText } }
     : exactResult;
 }
 

@@ -26,10 +26,9 @@ export const transactionListApi = baseApi.injectEndpoints({
       providesTags: LIST_TAGS,
     }),
     getTransactionWindow: build.query({
-      queryFn: createQueryFn(async ({ database }, { filter, bounds }: WindowQuery) => ({
-        ...(await loadTransactionWindow(database, filter, bounds)),
-        filter,
-      })),
+      queryFn: createQueryFn(({ database }, { filter, bounds }: WindowQuery) =>
+        loadTransactionWindow(database, filter, bounds),
+      ),
       providesTags: LIST_TAGS,
       // Scrolling requests a new window for each page; only the current one stays in memory.
       keepUnusedDataFor: 0,

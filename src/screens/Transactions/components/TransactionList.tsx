@@ -37,24 +37,18 @@ export const TransactionList = memo(function TransactionList({
   const paddingBottom = useScrollEndPadding({ hasFab: !selection.isActive });
   const runWrite = useWriteAction();
   const deleteTransactions = useDeleteTransactions();
-  const { query, requestPage } = useTransactionWindow(result.filter);
-  const items = useMemo(() => query.data && buildListItems(query.data), [query.data]);
+  const { filterKey, shownWindow, query, requestPage } = useTransactionWindow(result);
+  const items = useMemo(() => buildListItems(shownWindow), [shownWindow]);
   // Held by id and outside the rows, so that a recycled row never inherits it.
   const [swipedId, setSwipedId] = useState<string | null>(null);
 
   const listRef = useRef<FlashListRef<TransactionListItem>>(null);
-  const requestedFilterKey = JSON.stringify(result.filter);
-  const loadedFilterKey = JSON.stringify(query.data?.filter);
-  // A new result's summary waits for its rows, so that the two never disagree.
-  const [shownResult, setShownResult] = useState(result);
-  if (requestedFilterKey === loadedFilterKey && shownResult !== result) setShownResult(result);
-  // Runs again when the rows arrive, because FlashList follows a row that both results contain.
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [requestedFilterKey, loadedFilterKey]);
+  }, [filterKey]);
 
   function renderItem({ item }: { item: TransactionListItem }) {
-    if (item.kind === 'summary') return <ResultSummary result={shownResult} />;
+    if (item.kind === 'summary') return <ResultSummary result={result} />;
     if (item.kind === 'day') {
       return (
         <View style={tw`pt-3 pb-2`}>
@@ -76,7 +70,7 @@ export const TransactionList = memo(function TransactionList({
     );
   }
 
-  if (query.error || items === undefined) return <QueryPlaceholder query={query} />;
+  if (query.error) return <QueryPlaceholder query={query} />;
   return (
     <FlashList
       ref={listRef}

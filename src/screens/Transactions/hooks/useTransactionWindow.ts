@@ -1,23 +1,28 @@
 import { useState } from 'react';
 
-import { useFocusedQueryOptions } from '../../../components/hooks/useIsScreenFocused';
-import type { TransactionFilter } from '../../../domain/transaction';
+import { useIsScreenFocused } from '../../../components/hooks/useIsScreenFocused';
 import { extendBounds, INITIAL_BOUNDS } from '../../../domain/transactionWindow';
+import type { SearchResult } from '../../../services/transactionSearchService';
 import { useGetTransactionWindowQuery } from '../../../store/transactionListApi';
 
 /** The bounds are component state, so they outlast the cached rows while a form covers the list. */
-export function useTransactionWindow(filter: TransactionFilter) {
+export function useTransactionWindow({ filter, firstWindow }: SearchResult) {
   const filterKey = JSON.stringify(filter);
   const [state, setState] = useState({ filterKey, bounds: INITIAL_BOUNDS });
   if (state.filterKey !== filterKey) setState({ filterKey, bounds: INITIAL_BOUNDS });
+  const isFirstWindow = state.bounds === INITIAL_BOUNDS;
   const query = useGetTransactionWindowQuery(
     { filter, bounds: state.bounds },
-    useFocusedQueryOptions(),
+    { skip: !useIsScreenFocused() || isFirstWindow },
   );
+
+  // The previous rows stay on display while the next window loads.
+  const loaded = isFirstWindow ? firstWindow : query.currentData;
+  const [shownWindow, setShownWindow] = useState(firstWindow);
+  if (loaded && loaded !== shownWindow) setShownWindow(loaded);
 
   // FlashList reports reaching an end only once, so a request made during a load waits for it.
   const [requestedDirection, requestPage] = useState<'newer' | 'older' | null>(null);
-  const loaded = query.currentData;
   if (requestedDirection !== null && loaded && state.filterKey === filterKey) {
     requestPage(null);
     if (requestedDirection === 'older' ? loaded.hasOlder : loaded.hasNewer) {
@@ -26,5 +31,5 @@ export function useTransactionWindow(filter: TransactionFilter) {
     }
   }
 
-  return { query, requestPage };
+  return { filterKey, shownWindow, query, requestPage };
 }
