@@ -68,7 +68,9 @@ function createPreviewDriver(page: Page) {
       if (height && viewport) await page.setViewportSize({ ...viewport, height });
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme });
-        await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(0);
+        await expect(
+          page.getByLabel('Loading', { exact: true }).filter({ visible: true }),
+        ).toHaveCount(0);
         if (textScale) await page.evaluate(scaleText, textScale);
         await page.waitForTimeout(ANIMATION_SETTLE_MS);
         await page.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });

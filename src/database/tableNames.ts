@@ -19,4 +19,3 @@ export const RECORD_TABLE_NAMES = [
 ] as const;
 
 export type RecordTableName = (typeof RECORD_TABLE_NAMES)[number];
-

@@ -20,7 +20,9 @@ const inputArbitrary = fc
     categoryId: fc.constantFrom('food', 'fun', 'salary'),
     paymentMethodId: fc.constantFrom('card', 'cash'),
   })
-  .map((input) => buildTransactionInput({ ...input, type: input.categoryId === 'salary' ? 'income' : 'expense' }));
+  .map((input) =>
+    buildTransactionInput({ ...input, type: input.categoryId === 'salary' ? 'income' : 'expense' }),
+  );
 
 const WRITES = {
   create: (context, _id, input) => saveTransactions(context, [input, input]),
@@ -38,17 +40,22 @@ const WRITES = {
 test('daily_totals equals a recomputation after any sequence of writes', async () => {
   const writeNames = fc.constantFrom('create', ...Object.keys(WRITES));
   await fc.assert(
-    fc.asyncProperty(fc.array(fc.tuple(writeNames, inputArbitrary), { minLength: 8, maxLength: 30 }), async (steps) => {
-      const context = await createTestContext();
-      for (const [writeName, input] of steps) {
-        const oldest = await context.database.selectOne('SELECT id FROM transactions ORDER BY sequence');
-        await WRITES[writeName](context, oldest?.id, input);
+    fc.asyncProperty(
+      fc.array(fc.tuple(writeNames, inputArbitrary), { minLength: 8, maxLength: 30 }),
+      async (steps) => {
+        const context = await createTestContext();
+        for (const [writeName, input] of steps) {
+          const oldest = await context.database.selectOne(
+            'SELECT id FROM transactions ORDER BY sequence',
+          );
+          await WRITES[writeName](context, oldest?.id, input);
 
-        expect(await context.database.selectAll('SELECT * FROM daily_totals')).toEqual(
-          await context.database.selectAll(RECOMPUTED_TOTALS_SQL),
-        );
-      }
-    }),
+          expect(await context.database.selectAll('SELECT * FROM daily_totals')).toEqual(
+            await context.database.selectAll(RECOMPUTED_TOTALS_SQL),
+          );
+        }
+      },
+    ),
     { seed: 1, numRuns: 60 },
   );
 });
