@@ -32,6 +32,7 @@ test('budgets with sample data', async ({ app }) => {
 
 test('budgets before the first one is set', async ({ app }) => {
   await app.openApp({ data: 'sample', sql: 'DELETE FROM budgets' });
+  await app.getByRole('button', /^Set a budget for May/).waitFor();
   await app.getByRole('button', /^Safe to spend today/).scrollIntoViewIfNeeded();
   await app.captureScreenshots('home-no-budget');
   await app.pressButton(/^Set a budget for May/);

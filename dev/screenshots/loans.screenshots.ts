@@ -67,7 +67,7 @@ test('largest overdue loan', async ({ app }) => {
   await app.openDrawerItem('Loans');
   await app.captureScreenshots('loans-largest');
   await app.pressButton(/Mortgage.*repaid/);
-  await app.page.getByText('Still owed').waitFor();
+  await app.getByRole('button', 'See all 480').waitFor();
   await app.captureScreenshots('loan-detail-largest', { height: 1300 });
   await app.pressButton('See all 480');
   await app.captureScreenshots('loan-schedule-largest');

@@ -50,7 +50,7 @@ test('crash screen', async ({ app }) => {
   // An invalid date makes the first row throw while it renders.
   await app.openApp({
     data: 'sample',
-    sql: "UPDATE transactions SET date = 'not a date' WHERE sequence = 1",
+    sql: "DELETE FROM transactions WHERE sequence > 1; UPDATE transactions SET date = 'not a date'",
   });
   await app.getByRole('button', 'Restart Pennyfern').waitFor();
   await app.captureScreenshots('crash-recovery');
