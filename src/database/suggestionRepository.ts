@@ -16,7 +16,7 @@ const RANKED_ROW_COUNT = 500;
 const MAX_SUGGESTION_COUNT = 5;
 const LAST_CODE_POINT = '\u{10FFFF}';
 
-/** The categories of the latest transactions of `type`, most used first. */
+/** The categories of the latest transactions of `type` that the user typed, most used first. */
 export async function listMostUsedCategoryIds(
   executor: SqlExecutor,
   type: TransactionType,
@@ -25,6 +25,7 @@ export async function listMostUsedCategoryIds(
   const rows = await executor.selectAll<{ id: string }>(
     `SELECT category_id AS id
      FROM (SELECT category_id, date FROM transactions WHERE type = ? AND date <= ?
+             AND coalesce(recurring_id, subscription_id, loan_id) IS NULL
            ORDER BY date DESC LIMIT ${RANKED_ROW_COUNT})
      GROUP BY category_id ORDER BY count(*) DESC, max(date) DESC`,
     [type, today],

@@ -2,6 +2,7 @@ import {
   listMostUsedCategoryIds,
   listNoteSuggestions,
 } from '../../src/database/suggestionRepository';
+import { saveTestRule } from '../helpers/scheduleFixtures';
 import { createTestContext, saveTransactions, TODAY } from '../helpers/testContext';
 
 async function createDatabaseWith(overridesList) {
@@ -29,6 +30,15 @@ describe('listMostUsedCategoryIds', () => {
     ]);
 
     expect(await listMostUsedCategoryIds(database, 'expense', TODAY)).toEqual(['travel', 'food']);
+  });
+
+  test('ignores transactions that a recurring rule created', async () => {
+    const context = await createTestContext();
+    await saveTestRule(context);
+    const { id: recurringId } = await context.database.selectOne('SELECT id FROM recurring_rules');
+    await saveTransactions(context, [{ categoryId: 'food' }, { categoryId: 'bills', recurringId }]);
+
+    expect(await listMostUsedCategoryIds(context.database, 'expense', TODAY)).toEqual(['food']);
   });
 
   test('counts only the latest 500 transactions', async () => {

@@ -13,7 +13,7 @@ import {
   pressByRole,
   renderApp,
 } from '../helpers/renderApp';
-import { saveTransactions } from '../helpers/testContext';
+import { createTestContext, saveTransactions } from '../helpers/testContext';
 import { enterTransaction } from '../helpers/transactionForm';
 
 const DRAWER_LABELS = Object.values(DRAWER_GROUPS)
@@ -155,4 +155,35 @@ describe('after a rendering error', () => {
 
     expect(screen.getByTestId('balance')).toHaveTextContent('Balance−€10.00');
   });
+});
+
+test('opening a sheet removes a snackbar that would cover it', async () => {
+  await renderApp();
+  await pressButton('Add transaction');
+  await enterTransaction({ amount: '5', category: 'Food' });
+  await pressByRole('tab', 'Analytics');
+  screen.getByText('Expense saved');
+
+  await pressButton('May 2026');
+
+  expect(screen.queryByText('Expense saved')).toBeNull();
+});
+
+test('the app takes no input while a currency change rescales the amounts', async () => {
+  const context = await createTestContext();
+  const connection = await context.databaseFile.connect();
+  const stallUpdates = (sql, parameters) =>
+    sql.startsWith('UPDATE transactions')
+      ? new Promise(() => undefined)
+      : connection.run(sql, parameters);
+  context.databaseFile.connect = async () => ({ ...connection, run: stallUpdates });
+  await launchApp(context);
+  await openDrawerItem('Settings');
+  await pressButton(/^Currency:/);
+  await pressByRole('radio', 'Japanese Yen, JPY');
+
+  await pressButton('Change');
+
+  expect(screen.getByText('Updating your amounts')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Open menu' })).toBeNull();
 });

@@ -1,12 +1,12 @@
 import { FormikProvider, type FormikValues } from 'formik';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTranslate } from '../../i18n/useTranslate';
 import { useAppTheme } from '../../theme/appTheme';
 import { IconButton } from '../Button';
 import { useWriteAction } from '../hooks/useWriteAction';
-import { useSnackbar, type SnackbarMessage } from '../overlays/SnackbarProvider';
+import { useDismissSnackbarOnMount, type SnackbarMessage } from '../overlays/SnackbarProvider';
 import { ScrollScreen } from '../Screen';
 import { SaveFooter } from './SaveFooter';
 import { useLeaveGuard, useScreenExit } from './useLeaveGuard';
@@ -19,12 +19,6 @@ interface FormScreenProps<Values> extends SavingFormOptions<Values> {
   onDelete?: () => Promise<SnackbarMessage | false>;
   /** Fields. They read the form through Formik's context. */
   children: ReactNode;
-}
-
-/** Removes a snackbar left by the previous screen, which would cover this screen's controls. */
-export function useDismissSnackbarOnMount(): void {
-  const dismiss = useEffectEvent(useSnackbar().dismiss);
-  useEffect(() => dismiss(), []);
 }
 
 /** A stack screen that validates, saves once, goes back, and asks before discarding changes. */

@@ -3,7 +3,6 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { Sheet, type SheetProps } from '../overlays/Sheet';
 import { SheetBody } from '../overlays/SheetBody';
-import { useDismissSnackbarOnMount } from './FormScreen';
 import { SaveFooter } from './SaveFooter';
 import { useConfirmDiscard, useSavingForm, type SavingFormOptions } from './useSavingForm';
 
@@ -27,7 +26,6 @@ function SheetForm<Values extends FormikValues>({
 }: SheetFormProps<Values> & SheetFormCallbacks) {
   const { formik, saveErrorMessage } = useSavingForm(formOptions, onSaved);
   useEffect(() => onDirtyChange(formik.dirty), [formik.dirty, onDirtyChange]);
-  useDismissSnackbarOnMount();
   return (
     <FormikProvider value={formik}>
       <SheetBody footer={<SaveFooter label={saveLabel} errorMessage={saveErrorMessage} />}>

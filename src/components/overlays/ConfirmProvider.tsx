@@ -9,6 +9,7 @@ import { useBackPress } from '../hooks/useBackPress';
 import { IconTile, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { useIsTopmostOverlay } from './OverlayStack';
+import { useDismissSnackbarOnMount } from './SnackbarProvider';
 
 export interface ConfirmOptions {
   title: string;
@@ -40,6 +41,7 @@ function ConfirmDialog({ resolve, isDestructive, ...options }: ConfirmRequest) {
   const t = useTranslate();
   const { tw, colors } = useAppTheme();
   useBackPress(useIsTopmostOverlay(true), () => resolve(false));
+  useDismissSnackbarOnMount();
   return (
     <Dialog
       visible

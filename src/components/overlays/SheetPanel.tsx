@@ -13,6 +13,7 @@ import { useAnimatedRatio } from '../hooks/useAnimatedRatio';
 import { useBackPress } from '../hooks/useBackPress';
 import { Text } from '../Text';
 import { useIsTopmostOverlay } from './OverlayStack';
+import { useDismissSnackbarOnMount } from './SnackbarProvider';
 
 const CLOSING_DRAG_DISTANCE = 80;
 const CLOSING_DRAG_VELOCITY = 800;
@@ -32,6 +33,7 @@ export function SheetPanel({ isOpen, title, onClose, children, isTall }: SheetPa
   const { height } = useWindowDimensions();
   const isTopmost = useIsTopmostOverlay(isOpen);
   useBackPress(isTopmost, onClose);
+  useDismissSnackbarOnMount();
 
   const openRatio = useAnimatedRatio(isOpen ? 1 : 0);
   const dragOffset = useSharedValue(0);

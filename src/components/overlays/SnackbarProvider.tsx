@@ -1,4 +1,12 @@
-import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,6 +43,12 @@ export function useSnackbar(): SnackbarController {
   const controller = useContext(SnackbarContext);
   if (controller === null) throw new Error('useSnackbar requires a SnackbarProvider');
   return controller;
+}
+
+/** Removes an earlier snackbar, which would cover the controls of a form, sheet or dialog. */
+export function useDismissSnackbarOnMount(): void {
+  const dismiss = useEffectEvent(useSnackbar().dismiss);
+  useEffect(() => dismiss(), []);
 }
 
 export function SnackbarProvider({ children }: { children: ReactNode }) {

@@ -44,7 +44,6 @@ export const common = {
   paymentMethod: 'Payment method',
   icon: 'Icon',
   color: 'Colour',
-  other: 'Other',
   everythingElse: 'Everything else',
   upcoming: 'Upcoming',
   hasReceipt: 'Has a receipt',

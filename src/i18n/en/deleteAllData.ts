@@ -7,5 +7,6 @@ export const deleteAllData = {
   confirm: 'Delete everything',
   backUpFirst: 'Save a backup first',
   incomplete: 'Your records were deleted, but some files or settings were not. Please try again.',
+  deleting: 'Deleting your data',
   done: 'All data deleted',
 };

@@ -42,7 +42,7 @@ export const recurring = {
     preview: 'Then {{dates}}',
     editNote: 'Changes apply from now on. Transactions already added stay as they are.',
     seeTransactions: 'See its transactions',
-    deleteTitle: 'Delete {{name}}?',
+    deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'Nothing more will be added. Transactions already added stay in your records.',
     deleted: 'Recurring item deleted',
   },

@@ -28,6 +28,7 @@ export const settings = {
     before: 'Now',
     after: 'After the change',
     decimalsKept: 'Your decimals are kept, so that no amount is rounded.',
+    changing: 'Updating your amounts',
     changed: 'Currency changed to {{code}}',
     tooLarge:
       'One of your amounts is over {{limit, number}}, the most Pennyfern can hold in {{code}}.',

@@ -54,7 +54,7 @@ export const subscriptions = {
     resume: 'Resume',
     resumeDescription: 'Picks up from the next due date',
     resumed: '{{name}} resumed. Next due {{date}}.',
-    deleteTitle: 'Delete {{name}}?',
+    deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'Its reminders stop. Payments you have recorded stay in your transactions.',
     deleted: 'Subscription deleted',
   },

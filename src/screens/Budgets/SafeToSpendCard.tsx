@@ -29,7 +29,7 @@ function CardFrame({ icon, children, ...touchableProps }: CardFrameProps) {
   const { tw } = useAppTheme();
   return (
     <Touchable style={tw`flex-1`} {...touchableProps}>
-      <GradientCard color={RECORD_COLORS.indigo} style={tw`grow`}>
+      <GradientCard color={RECORD_COLORS.sky} style={tw`grow`}>
         <View style={tw`flex-row items-center gap-2`}>
           <Text weight="medium" color="onGradientMuted" style={tw`flex-1`}>
             {t('budgets.safeToSpend.title')}

@@ -2,6 +2,7 @@ import { useOpenDrawerScreen } from '../../components/hooks/useOpenDrawerScreen'
 import { useWriteAction } from '../../components/hooks/useWriteAction';
 import { IconTile } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { BusyDialog } from '../../components/overlays/BlockingDialog';
 import { useTranslate } from '../../i18n/useTranslate';
 import { useAppTheme } from '../../theme/appTheme';
 import { BackUpFirstButton } from './BackUpFirstButton';
@@ -12,23 +13,26 @@ export function DeleteAllDataRow() {
   const { colors } = useAppTheme();
   const runWrite = useWriteAction();
   const openDrawerScreen = useOpenDrawerScreen();
-  const deleteAllData = useDeleteAllData();
+  const { confirmAndDeleteAll, isDeleting } = useDeleteAllData();
 
   async function deleteAndShowHome() {
-    if (!(await deleteAllData(<BackUpFirstButton />))) return false;
+    if (!(await confirmAndDeleteAll(<BackUpFirstButton />))) return false;
     openDrawerScreen('Home');
     return { text: t('deleteAllData.done') };
   }
 
   return (
-    <ListRow
-      aria-label={t('deleteAllData.row')}
-      title={t('deleteAllData.row')}
-      titleColor="danger"
-      subtitle={t('deleteAllData.rowDescription')}
-      isSubtitleMultiline
-      leading={<IconTile name="trash-outline" color={colors.danger} />}
-      onPress={() => runWrite(deleteAndShowHome)}
-    />
+    <>
+      <ListRow
+        aria-label={t('deleteAllData.row')}
+        title={t('deleteAllData.row')}
+        titleColor="danger"
+        subtitle={t('deleteAllData.rowDescription')}
+        isSubtitleMultiline
+        leading={<IconTile name="trash-outline" color={colors.danger} />}
+        onPress={() => runWrite(deleteAndShowHome)}
+      />
+      {isDeleting && <BusyDialog message={t('deleteAllData.deleting')} />}
+    </>
   );
 }

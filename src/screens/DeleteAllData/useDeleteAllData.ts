@@ -6,14 +6,14 @@ import { useTranslate } from '../../i18n/useTranslate';
 import { useDeleteAllDataMutation } from '../../store/deleteAllDataApi';
 import { useUpdatePreferences } from '../../store/hooks';
 
-/** Returns a function that confirms, deletes everything, and resolves with whether it did. */
+/** `confirmAndDeleteAll` resolves with whether the user confirmed and everything was deleted. */
 export function useDeleteAllData() {
   const t = useTranslate();
   const confirm = useConfirm();
   const updatePreferences = useUpdatePreferences();
-  const [deleteAllData] = useDeleteAllDataMutation();
+  const [deleteAllData, { isLoading: isDeleting }] = useDeleteAllDataMutation();
 
-  return async (details: ReactNode): Promise<boolean> => {
+  async function confirmAndDeleteAll(details: ReactNode): Promise<boolean> {
     const isConfirmed = await confirm({
       title: t('deleteAllData.title'),
       message: t('deleteAllData.message'),
@@ -31,5 +31,7 @@ export function useDeleteAllData() {
       lastPaymentMethodId: DEFAULT_PREFERENCES.lastPaymentMethodId,
     });
     return true;
-  };
+  }
+
+  return { confirmAndDeleteAll, isDeleting };
 }

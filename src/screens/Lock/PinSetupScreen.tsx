@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useDismissSnackbarOnMount } from '../../components/forms/FormScreen';
+import { useDismissSnackbarOnMount } from '../../components/overlays/SnackbarProvider';
 import { useOpenDrawerScreen } from '../../components/hooks/useOpenDrawerScreen';
 import { useWriteAction } from '../../components/hooks/useWriteAction';
 import { Screen } from '../../components/Screen';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useDismissSnackbarOnMount } from '../../components/forms/FormScreen';
+import { useDismissSnackbarOnMount } from '../../components/overlays/SnackbarProvider';
 import { ErrorState } from '../../components/QueryContent';
 import { ScrollScreen } from '../../components/Screen';
 import { useTranslate } from '../../i18n/useTranslate';

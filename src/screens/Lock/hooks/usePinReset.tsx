@@ -16,14 +16,14 @@ export interface PinResetCallbacks {
 export function usePinReset({ onAuthenticated, onErased }: PinResetCallbacks): () => void {
   const t = useTranslate();
   const runWrite = useWriteAction();
-  const deleteAllData = useDeleteAllData();
+  const { confirmAndDeleteAll } = useDeleteAllData();
   const { biometricAuthenticator } = useServiceContext();
 
   async function resetPin() {
     const { hasDeviceLock } = await biometricAuthenticator.getCapability();
     if (!hasDeviceLock) {
       const explanation = <Banner tone="warning" message={t('lock.noDeviceLock')} />;
-      if (await deleteAllData(explanation)) onErased();
+      if (await confirmAndDeleteAll(explanation)) onErased();
       return;
     }
     const prompt = { message: t('lock.resetPrompt') };

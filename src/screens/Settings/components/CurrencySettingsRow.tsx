@@ -5,6 +5,7 @@ import { useLedger } from '../../../components/hooks/useLedger';
 import { useWriteAction } from '../../../components/hooks/useWriteAction';
 import { IconTile } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { BusyDialog } from '../../../components/overlays/BlockingDialog';
 import { useConfirm } from '../../../components/overlays/ConfirmProvider';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { RECORD_COLORS } from '../../../domain/category';
@@ -25,7 +26,7 @@ export function CurrencySettingsRow() {
   const runWrite = useWriteAction();
   const { code: currentCode } = useLedger().currency;
   const [planCurrencyChange] = usePlanCurrencyChangeMutation();
-  const [changeCurrency] = useChangeCurrencyMutation();
+  const [changeCurrency, { isLoading: isChanging }] = useChangeCurrencyMutation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   async function confirmAndChange(code: string) {
@@ -69,6 +70,8 @@ export function CurrencySettingsRow() {
           />
         </View>
       </Sheet>
+      {/* An amount typed meanwhile would be saved in the old minor units. */}
+      {isChanging && <BusyDialog message={t('settings.currency.changing')} />}
     </>
   );
 }
