@@ -5,6 +5,7 @@ import { App } from '../../src/App';
 import { seedDatabase } from '../sampleData/seedDatabase';
 import { createBrowserAdapters } from './createBrowserAdapters';
 import { previewOptions } from './previewOptions';
+import { simulateFontScale } from './simulateFontScale';
 
 const Preview = lazy(async () => {
   const adapters = await createBrowserAdapters();
@@ -13,6 +14,7 @@ const Preview = lazy(async () => {
   return { default: () => <App adapters={adapters} /> };
 });
 
+simulateFontScale();
 registerRootComponent(() => (
   <Suspense>
     <Preview />

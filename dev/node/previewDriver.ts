@@ -25,6 +25,12 @@ interface CaptureOptions {
   textScale?: number;
 }
 
+/** Runs in the page. Makes layouts that depend on `fontScale` render again. */
+function reportFontScale(textScale: number): void {
+  document.documentElement.dataset.fontScale = String(textScale);
+  window.visualViewport?.dispatchEvent(new Event('resize'));
+}
+
 /** Runs in the page. Like the Text component, it enlarges large text by at most 1.4. */
 function scaleText(textScale: number): void {
   for (const element of document.querySelectorAll<HTMLElement>('[dir=auto]:not([data-scaled])')) {
@@ -66,6 +72,7 @@ function createPreviewDriver(page: Page) {
     async captureScreenshots(name: string, { height, textScale }: CaptureOptions = {}) {
       const viewport = page.viewportSize();
       if (height && viewport) await page.setViewportSize({ ...viewport, height });
+      if (textScale) await page.evaluate(reportFontScale, textScale);
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme });
         await expect(

@@ -4,7 +4,7 @@ import { joinMoneyParts } from '../domain/moneyFormatter';
 import { useAppTheme } from '../theme/appTheme';
 import { TEXT_VARIANTS } from '../theme/tokens';
 import { useMoney } from './hooks/useMoney';
-import { Text, type TextProps } from './Text';
+import { getMaxFontScale, isLargeVariant, Text, type TextProps } from './Text';
 
 const AVERAGE_GLYPH_WIDTH_EM = 0.58;
 const FRACTION_SIZE_RATIO = 0.72;
@@ -26,9 +26,9 @@ export function Amount({
   isSigned = false,
   hasSmallFraction = false,
   variant = 'body',
-  maxWidthRatio = TEXT_VARIANTS[variant].fontSize >= 20 ? 0.76 : 0.4,
+  maxWidthRatio = isLargeVariant(variant) ? 0.76 : 0.4,
   color = isSigned && amount > 0 ? 'success' : 'text',
-  weight = TEXT_VARIANTS[variant].fontSize >= 20 ? 'bold' : 'semibold',
+  weight = isLargeVariant(variant) ? 'bold' : 'semibold',
   style,
   ...textProps
 }: AmountProps) {
@@ -36,7 +36,8 @@ export function Amount({
   const { width, fontScale } = useWindowDimensions();
   const parts = useMoney().formatParts(amount, { hasPlusSign: isSigned });
   const text = joinMoneyParts(parts);
-  const fittingSize = (width * maxWidthRatio) / (text.length * AVERAGE_GLYPH_WIDTH_EM * fontScale);
+  const textScale = Math.min(fontScale, getMaxFontScale(variant));
+  const fittingSize = (width * maxWidthRatio) / (text.length * AVERAGE_GLYPH_WIDTH_EM * textScale);
   const fontSize = Math.min(TEXT_VARIANTS[variant].fontSize, Math.floor(fittingSize));
 
   return (

@@ -21,7 +21,7 @@ export function SegmentedControl<Value>({ choices, value, onChange }: ChoiceProp
           >
             <View
               style={tw.style(
-                'flex-1 px-2 items-center justify-center rounded-xl',
+                'flex-1 px-1 items-center justify-center rounded-xl',
                 isSelected && 'bg-accentSoft',
               )}
             >

@@ -10,14 +10,21 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-const LARGE_FONT_SIZE = 20;
+export function isLargeVariant(variant: TextVariant): boolean {
+  return TEXT_VARIANTS[variant].fontSize >= TEXT_VARIANTS.title.fontSize;
+}
+
+/** How far the system's text size setting can enlarge `variant`. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return isLargeVariant(variant) ? 1.4 : 2;
+}
 
 export function Text({ variant = 'body', weight, color = 'text', style, ...props }: TextProps) {
   const { colors } = useAppTheme();
   const { weight: defaultWeight, ...metrics } = TEXT_VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={metrics.fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         metrics,
         { fontFamily: FONT_FAMILIES[weight ?? defaultWeight], color: colors[color] },
