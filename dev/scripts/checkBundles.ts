@@ -28,6 +28,7 @@ function checkBundle(platform: string): void {
   }
 }
 
+// With source maps Hermes strips debug information, as in a release build.
 const exportArguments = [
   ...['expo', 'export', '--source-maps'],
   ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
