@@ -14,7 +14,7 @@ import {
 import { buildFund, saveTestGoal } from '../helpers/savings';
 import { saveTransactions } from '../helpers/testContext';
 
-async function contribute(amountText) {
+async function addContribution(amountText) {
   await pressButton('Add contribution');
   await fillField('Amount', amountText);
   await pressButton('Save contribution');
@@ -57,7 +57,7 @@ describe('emergency fund', () => {
   test('a contribution raises the months covered', async () => {
     await openFund();
 
-    await contribute('1000');
+    await addContribution('1000');
 
     expect(screen.getByText('2.5 months')).toBeOnTheScreen();
   });
@@ -77,7 +77,7 @@ describe('emergency fund', () => {
 
   test('Undo reverses a contribution', async () => {
     await openFund();
-    await contribute('1000');
+    await addContribution('1000');
 
     await pressButton('Undo');
 
@@ -153,7 +153,7 @@ describe('goals', () => {
   test('reaching the target shows the achieved card', async () => {
     await openGoalDetail();
 
-    await contribute('600');
+    await addContribution('600');
 
     expect(screen.getByRole('heading', { name: 'You did it!' })).toBeOnTheScreen();
   });

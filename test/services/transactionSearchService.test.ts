@@ -27,7 +27,7 @@ function saveNotes(notes) {
   );
 }
 
-function search(searchText, conditions = {}) {
+function runSearch(searchText, conditions = {}) {
   return searchTransactions(context.database, { searchText, ...conditions });
 }
 
@@ -40,7 +40,7 @@ function getNotes({ transactions }) {
 }
 
 async function findNotes(searchText, conditions) {
-  const { filter } = await search(searchText, conditions);
+  const { filter } = await runSearch(searchText, conditions);
   return getNotes(await loadWindow(INITIAL_BOUNDS, filter));
 }
 
@@ -104,7 +104,7 @@ describe('correction', () => {
   ])('%s becomes %s', async (typedText, correctedText) => {
     await saveNotes(['Coffee beans', 'Lunch, restaurant']);
     await saveTransactions(context, [{ categoryId: 'groceries' }]);
-    expect(await search(typedText)).toMatchObject({
+    expect(await runSearch(typedText)).toMatchObject({
       correction: { typedText, correctedText },
       filter: { searchText: correctedText },
       totals: { transactionCount: 1 },
@@ -131,7 +131,7 @@ describe('correction', () => {
 
   test('a correction without results is not reported', async () => {
     await saveNotes(['Lunch']);
-    expect((await search('grocries')).correction).toBeNull();
+    expect((await runSearch('grocries')).correction).toBeNull();
   });
 });
 
@@ -162,7 +162,7 @@ describe('filters', () => {
 
   test('totals cover the whole result and not only the first page', async () => {
     await saveTransactions(context, [...Array(120).fill({}), { type: 'income', amount: 500 }]);
-    const { totals } = await search('');
+    const { totals } = await runSearch('');
     expect(totals).toEqual({ transactionCount: 121, income: 500, expense: 120_000 });
   });
 });
