@@ -20,3 +20,13 @@ test('settings', async ({ app }) => {
   await app.openDrawerItem('Home');
   await app.captureScreenshots('home-custom-accent');
 });
+
+test('currency change in progress', async ({ app }) => {
+  await app.openApp({ data: '100000' });
+  await app.openDrawerItem('Settings');
+  await app.pressButton(/^Currency:/);
+  await app.fillField('Search currencies', 'KWD');
+  await app.getByRole('radio', 'Kuwaiti Dinar, KWD').click();
+  await app.pressButton('Change');
+  await app.captureScreenshots('settings-currency-progress');
+});
