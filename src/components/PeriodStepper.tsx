@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { addMonthsToMonth, getMonth, listMonthsEndingAt, type Month } from '../domain/dates';
+import {
+  addMonthsToMonth,
+  getMonth,
+  listMonthsEndingAt,
+  getYear,
+  type Month,
+} from '../domain/dates';
 import { LIMITS } from '../domain/limits';
 import { useTranslate } from '../i18n/useTranslate';
 import { useToday } from '../store/hooks';
@@ -84,7 +90,7 @@ function MonthGrid({ month, onChange }: MonthStepperProps) {
   const { tw } = useAppTheme();
   const { formatMonth } = useDates();
   const currentMonth = getMonth(useToday());
-  const [year, setYear] = useState(Number(month.slice(0, 4)));
+  const [year, setYear] = useState(getYear(month));
   return (
     <SheetBody>
       <YearStepper year={year} onChange={setYear} />

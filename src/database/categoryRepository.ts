@@ -3,6 +3,7 @@ import { LIMITS } from '../domain/limits';
 import { normalizeText } from '../domain/text';
 import type { SqlExecutor } from './database';
 import { insertRows } from './insertRows';
+import { CLASSIFIED_TABLE_NAMES } from './tableNames';
 
 type CategoryRow = Omit<Category, 'isBuiltIn'> & { isBuiltIn: number };
 
@@ -45,15 +46,13 @@ export async function updateCategoryRow(
 }
 
 /** Every table with a `category_id` but `budget_category_limits`, where rows can collide. */
-const REFERENCING_TABLE_NAMES = ['transactions', 'subscriptions', 'recurring_rules', 'loans'];
-
 /** Moves every reference to `targetId`, then deletes the row. Requires an open transaction. */
 export async function mergeCategoryRow(
   executor: SqlExecutor,
   id: string,
   targetId: string,
 ): Promise<void> {
-  for (const tableName of REFERENCING_TABLE_NAMES) {
+  for (const tableName of CLASSIFIED_TABLE_NAMES) {
     await executor.run(`UPDATE ${tableName} SET category_id = ? WHERE category_id = ?`, [
       targetId,
       id,

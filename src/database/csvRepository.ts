@@ -6,6 +6,7 @@ import type { DateRange } from '../domain/dates';
 import { normalizeText } from '../domain/text';
 import type { Transaction, TransactionFilter } from '../domain/transaction';
 import type { SqlExecutor } from './database';
+import { CLASSIFIED_TABLE_NAMES } from './tableNames';
 import { buildFilterCondition } from './transactionFilterSql';
 
 export type ExportRow = DuplicateFields & Pick<Transaction, 'categoryId' | 'paymentMethodId'>;
@@ -65,15 +66,17 @@ export function listStoredMatches(
   );
 }
 
+function buildReferenceQuery(columnName: string, tableNames: readonly string[]): string {
+  return tableNames.map((tableName) => `SELECT ${columnName} FROM ${tableName}`).join(' UNION ');
+}
+
 export async function deleteUnusedCategories(
   executor: SqlExecutor,
   ids: readonly string[],
 ): Promise<void> {
   await executor.run(
     `DELETE FROM categories WHERE id IN (SELECT value FROM json_each(?)) AND id NOT IN (
-       SELECT category_id FROM transactions UNION SELECT category_id FROM budget_category_limits
-       UNION SELECT category_id FROM subscriptions UNION SELECT category_id FROM recurring_rules
-       UNION SELECT category_id FROM loans)`,
+       ${buildReferenceQuery('category_id', [...CLASSIFIED_TABLE_NAMES, 'budget_category_limits'])})`,
     [JSON.stringify(ids)],
   );
 }
@@ -84,8 +87,7 @@ export async function deleteUnusedPaymentMethods(
 ): Promise<void> {
   await executor.run(
     `DELETE FROM payment_methods WHERE id IN (SELECT value FROM json_each(?)) AND id NOT IN (
-       SELECT payment_method_id FROM transactions UNION SELECT payment_method_id FROM subscriptions
-       UNION SELECT payment_method_id FROM recurring_rules UNION SELECT payment_method_id FROM loans)`,
+       ${buildReferenceQuery('payment_method_id', CLASSIFIED_TABLE_NAMES)})`,
     [JSON.stringify(ids)],
   );
 }

@@ -2,6 +2,7 @@ import type { PaymentMethod } from '../domain/paymentMethod';
 import { normalizeText } from '../domain/text';
 import type { SqlExecutor } from './database';
 import { insertRows } from './insertRows';
+import { CLASSIFIED_TABLE_NAMES } from './tableNames';
 
 type PaymentMethodRow = Omit<PaymentMethod, 'isBuiltIn'> & { isBuiltIn: number };
 
@@ -42,15 +43,13 @@ export async function updatePaymentMethodRow(
 }
 
 /** Every table with a `payment_method_id`. */
-const REFERENCING_TABLE_NAMES = ['transactions', 'subscriptions', 'recurring_rules', 'loans'];
-
 /** Moves every reference to `targetId`, then deletes the row. Requires an open transaction. */
 export async function mergePaymentMethodRow(
   executor: SqlExecutor,
   id: string,
   targetId: string,
 ): Promise<void> {
-  for (const tableName of REFERENCING_TABLE_NAMES) {
+  for (const tableName of CLASSIFIED_TABLE_NAMES) {
     await executor.run(
       `UPDATE ${tableName} SET payment_method_id = ? WHERE payment_method_id = ?`,
       [targetId, id],

@@ -19,3 +19,11 @@ export const RECORD_TABLE_NAMES = [
 ] as const;
 
 export type RecordTableName = (typeof RECORD_TABLE_NAMES)[number];
+
+/** The tables that have both a `category_id` and a `payment_method_id` column. */
+export const CLASSIFIED_TABLE_NAMES: readonly RecordTableName[] = [
+  'transactions',
+  'subscriptions',
+  'recurring_rules',
+  'loans',
+];

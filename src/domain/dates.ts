@@ -25,16 +25,16 @@ export function toLocalDate(instant: Date): LocalDate {
 
 /** The instant of `date` at local `hour`. Noon is the default because DST can skip midnight. */
 export function toInstant(date: LocalDate, hour = 12): Date {
-  return new Date(
-    Number(date.slice(0, 4)),
-    Number(date.slice(5, 7)) - 1,
-    getDayOfMonth(date),
-    hour,
-  );
+  return new Date(getYear(date), Number(date.slice(5, 7)) - 1, getDayOfMonth(date), hour);
 }
 
 export function getDayOfMonth(date: LocalDate): number {
   return Number(date.slice(8, 10));
+}
+
+/** Accepts a month or a date. */
+export function getYear(date: LocalDate): number {
+  return Number(date.slice(0, 4));
 }
 
 export function getMonth(date: LocalDate): Month {
@@ -42,7 +42,7 @@ export function getMonth(date: LocalDate): Month {
 }
 
 export function countDaysInMonth(month: Month): number {
-  return new Date(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5, 7)), 0)).getUTCDate();
+  return new Date(Date.UTC(getYear(month), Number(month.slice(5, 7)), 0)).getUTCDate();
 }
 
 export function isValidLocalDate(text: string): boolean {
@@ -74,7 +74,7 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 
 /** Counts month boundaries and ignores the day. Accepts months or dates. */
 export function countMonthsBetween(start: Month, end: Month): number {
-  const yearCount = Number(end.slice(0, 4)) - Number(start.slice(0, 4));
+  const yearCount = getYear(end) - getYear(start);
   return yearCount * 12 + Number(end.slice(5, 7)) - Number(start.slice(5, 7));
 }
 

@@ -1,4 +1,11 @@
-import { addMonthsToMonth, getMonthRange, getYearRange, type DateRange, type Month } from './dates';
+import {
+  addMonthsToMonth,
+  getMonthRange,
+  getYearRange,
+  getYear,
+  type DateRange,
+  type Month,
+} from './dates';
 
 /** For a year, `month` is any month of it, so that switching the unit keeps the selection. */
 export interface ReportPeriod {
@@ -7,7 +14,7 @@ export interface ReportPeriod {
 }
 
 export function getPeriodYear({ month }: ReportPeriod): number {
-  return Number(month.slice(0, 4));
+  return getYear(month);
 }
 
 export function getPeriodRange(period: ReportPeriod): DateRange {

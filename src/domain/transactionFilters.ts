@@ -6,6 +6,7 @@ import {
   getMonth,
   getMonthRange,
   getYearRange,
+  getYear,
   type DateRange,
   type LocalDate,
 } from './dates';
@@ -26,7 +27,7 @@ export const DATE_PRESETS = [
 export type DatePreset = (typeof DATE_PRESETS)[number];
 
 export function getPresetRange(preset: DatePreset, today: LocalDate): DateRange {
-  const year = Number(today.slice(0, 4));
+  const year = getYear(today);
   switch (preset) {
     case 'today':
       return { startDate: today, endDate: today };

@@ -10,7 +10,6 @@ import { AppError } from '../domain/appError';
 import { findCurrency } from '../domain/currencies';
 import { LIMITS } from '../domain/limits';
 import type { RecordCurrency } from '../domain/money';
-import { TRANSACTION_TYPES } from '../domain/transaction';
 import { requireRecord } from '../domain/validation';
 import type { RecordContext } from './serviceContext';
 import { assertTotalsSafe } from './transactionService';
@@ -61,9 +60,6 @@ export function changeCurrency({ database }: RecordContext, code: string): Promi
     const { currency, exponent } = await planCurrencyChange(executor, code);
     await rescaleAmounts(executor, exponent);
     await upsertRecordCurrency(executor, currency);
-    await assertTotalsSafe(
-      executor,
-      TRANSACTION_TYPES.map((type) => ({ type })),
-    );
+    await assertTotalsSafe(executor);
   });
 }

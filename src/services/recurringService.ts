@@ -4,7 +4,7 @@ import {
   listRecurringRules,
   upsertRecurringRule,
 } from '../database/recurringRuleRepository';
-import { AppError, toErrorDescriptor, type ErrorDescriptor } from '../domain/appError';
+import type { ErrorDescriptor } from '../domain/appError';
 import {
   applyRuleInput,
   assertValidRule,
@@ -18,6 +18,7 @@ import {
 } from '../domain/recurringRule';
 import { getOccurrenceAfter } from '../domain/schedule';
 import { requireRecord } from '../domain/validation';
+import { reportFailure } from './reportFailure';
 import { getToday, type RecordContext, type ServiceContext } from './serviceContext';
 import { addTransactions } from './transactionService';
 
@@ -126,8 +127,7 @@ export async function processRecurringRules(
       });
       if (run && run.addedCount > 0) result.runs.push(run);
     } catch (error) {
-      if (!(error instanceof AppError)) context.crashReporter.captureError(error);
-      result.failures.push({ ruleId: id, error: toErrorDescriptor(error) });
+      result.failures.push({ ruleId: id, error: reportFailure(context.crashReporter, error) });
     }
   }
   return result;

@@ -11,6 +11,7 @@ import {
 import { AppError } from '../domain/appError';
 import {
   assertValidTransaction,
+  TRANSACTION_TYPES,
   type StoredTransaction,
   type Transaction,
   type TransactionInput,
@@ -20,12 +21,9 @@ import { getToday, type RecordContext } from './serviceContext';
 
 type WriteDependencies = Pick<RecordContext, 'clock' | 'crypto'>;
 
-/** Throws when the stored total of any type in `transactions` is no longer an exact integer. */
-export async function assertTotalsSafe(
-  executor: SqlExecutor,
-  transactions: readonly Pick<Transaction, 'type'>[],
-): Promise<void> {
-  for (const type of new Set(transactions.map((transaction) => transaction.type))) {
+/** Throws when the stored total of income or of expenses is no longer an exact integer. */
+export async function assertTotalsSafe(executor: SqlExecutor): Promise<void> {
+  for (const type of TRANSACTION_TYPES) {
     if (!(await isTypeTotalSafe(executor, type))) {
       throw new AppError('errors.totalTooLarge', `total ${type} exceeds Number.MAX_SAFE_INTEGER`);
     }
@@ -62,7 +60,7 @@ export async function addTransactions(
     };
   });
   await insertTransactions(executor, transactions);
-  await assertTotalsSafe(executor, transactions);
+  await assertTotalsSafe(executor);
   return transactions;
 }
 
@@ -91,7 +89,7 @@ export function updateTransaction(
       note: input.note.trim(),
       updatedAt: clock.getNow().toISOString(),
     });
-    await assertTotalsSafe(executor, [input]);
+    await assertTotalsSafe(executor);
   });
 }
 
@@ -124,6 +122,6 @@ export function restoreTransactions(
         loanId: resolveLink(transaction.loanId),
       })),
     );
-    await assertTotalsSafe(executor, transactions);
+    await assertTotalsSafe(executor);
   });
 }

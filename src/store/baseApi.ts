@@ -1,6 +1,7 @@
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 
-import { AppError, toErrorDescriptor, type ErrorDescriptor } from '../domain/appError';
+import type { ErrorDescriptor } from '../domain/appError';
+import { reportFailure } from '../services/reportFailure';
 import type { ServiceContext } from '../services/serviceContext';
 
 export const RECORD_TAGS = [
@@ -38,8 +39,7 @@ export function createQueryFn<Result, Argument = void>(
       // RTK Query rejects undefined data.
       return { data: ((await operation(context, argument)) ?? null) as QueryData<Result> };
     } catch (error) {
-      if (!(error instanceof AppError)) context.crashReporter.captureError(error);
-      return { error: toErrorDescriptor(error) };
+      return { error: reportFailure(context.crashReporter, error) };
     }
   };
 }

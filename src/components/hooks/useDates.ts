@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { createDateFormatter } from '../../domain/dateFormatter';
-import { countDaysBetween, type LocalDate } from '../../domain/dates';
+import { countDaysBetween, getYear, type LocalDate } from '../../domain/dates';
 import { useTranslate } from '../../i18n/useTranslate';
 import { useServiceContext, useToday } from '../../store/hooks';
 
@@ -14,7 +14,7 @@ export function useDates() {
 
   return useMemo(() => {
     const formatter = createDateFormatter(regionCode);
-    const isThisYear = (date: LocalDate) => date.slice(0, 4) === today.slice(0, 4);
+    const isThisYear = (date: LocalDate) => getYear(date) === getYear(today);
 
     /** "18 May", with the year only when it is not the current one. */
     function formatShortDate(date: LocalDate): string {

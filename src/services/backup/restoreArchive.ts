@@ -48,7 +48,7 @@ async function planReceipts(
 /** Rejects when `tables` violates a constraint or a total. Needs an open database transaction. */
 export async function replaceRecords(executor: SqlExecutor, tables: BackupTables): Promise<void> {
   await replaceTables(executor, tables);
-  await assertTotalsSafe(executor, [{ type: 'income' }, { type: 'expense' }]);
+  await assertTotalsSafe(executor);
 }
 
 /**

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { AppError } from '../../../domain/appError';
+import { reportFailure } from '../../../services/reportFailure';
 import type { ProgressListener } from '../../../services/progress';
 import type { ServiceContext } from '../../../services/serviceContext';
 import { useServiceContext } from '../../../store/hooks';
@@ -36,7 +36,7 @@ export function useBackgroundTask<Input, Result>(
     task(context, input, (progressRatio) => update({ progressRatio })).then(
       (result) => update({ progressRatio: 1, result }),
       (error: unknown) => {
-        if (!(error instanceof AppError)) context.crashReporter.captureError(error);
+        reportFailure(context.crashReporter, error);
         update({ progressRatio: 1, error });
       },
     );
